@@ -1,0 +1,11 @@
+export const LANGUAGES = ["en"] as const;
+export type Language = (typeof LANGUAGES)[number];
+export type Units = "metric" | "imperial";
+
+export interface Preferences {
+  language: Language;
+  night: "auto" | "on" | "off";
+  units: Units;
+  alertMode: "voice" | "sound";
+  offTrackM: number;
+}
