@@ -1,0 +1,75 @@
+// Lets this file import TypeScript from src.
+import "tsx/cjs";
+
+import type { ExpoConfig } from "expo/config";
+
+import { version } from "./package.json";
+import { permissions } from "./src/i18n/en/permissions";
+
+const APP_ID = "com.offroadgps.app";
+const SPLASH_BACKGROUND = "#0c0a09";
+
+const config: ExpoConfig = {
+  name: "Off Road GPS",
+  slug: "off-road-gps",
+  scheme: "offroadgps",
+  version,
+  orientation: "portrait",
+  userInterfaceStyle: "automatic",
+  icon: "./assets/images/icon.png",
+  ios: { bundleIdentifier: APP_ID },
+  android: {
+    package: APP_ID,
+    adaptiveIcon: { foregroundImage: "./assets/images/adaptive-icon.png", backgroundColor: SPLASH_BACKGROUND },
+    predictiveBackGestureEnabled: false,
+    softwareKeyboardLayoutMode: "resize",
+    permissions: [
+      // expo-task-manager delivers each fix as a persisted job, and without this the first one crashes the app.
+      "android.permission.RECEIVE_BOOT_COMPLETED",
+      "android.permission.REQUEST_IGNORE_BATTERY_OPTIMIZATIONS",
+      "android.permission.VIBRATE",
+    ],
+    blockedPermissions: [
+      "android.permission.SYSTEM_ALERT_WINDOW",
+      "android.permission.READ_EXTERNAL_STORAGE",
+      "android.permission.WRITE_EXTERNAL_STORAGE",
+    ],
+  },
+  web: { output: "single", favicon: "./assets/images/favicon.png" },
+  plugins: [
+    "expo-router",
+    "expo-dev-client",
+    "expo-asset",
+    "expo-font",
+    "expo-localization",
+    "@maplibre/maplibre-react-native",
+    [
+      "expo-splash-screen",
+      { image: "./assets/images/splash-icon.png", imageWidth: 200, backgroundColor: SPLASH_BACKGROUND },
+    ],
+    [
+      "expo-location",
+      {
+        locationWhenInUsePermission: permissions.location,
+        locationAlwaysAndWhenInUsePermission: permissions.backgroundLocation,
+        locationAlwaysPermission: permissions.backgroundLocation,
+        motionUsagePermission: false,
+        isIosBackgroundLocationEnabled: true,
+        isAndroidBackgroundLocationEnabled: true,
+        isAndroidForegroundServiceEnabled: true,
+      },
+    ],
+    ["expo-audio", { microphonePermission: permissions.microphone, enableBackgroundPlayback: true }],
+    [
+      "expo-image-picker",
+      {
+        cameraPermission: permissions.camera,
+        photosPermission: permissions.photos,
+        microphonePermission: permissions.microphone,
+      },
+    ],
+  ],
+  experiments: { typedRoutes: true },
+};
+
+export default config;

@@ -1,0 +1,8 @@
+/** What iOS shows when it asks for a permission. The app config reads these, so this file imports nothing. */
+export const permissions = {
+  location: "Your position is used to follow tracks, record rides and warn you of hazards.",
+  backgroundLocation: "Your position is used to keep recording and warning you of hazards while the phone is locked.",
+  camera: "The camera is used to take a photo of a waypoint.",
+  photos: "Your photos are used to add a picture to a waypoint.",
+  microphone: "The microphone is used to record voice clips for your group.",
+} as const;
