@@ -1,0 +1,24 @@
+import { type BottomTabNavigationOptions, Tabs } from "expo-router/js-tabs";
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+
+import { PillTabBar } from "@/components/navigation/pill-tab-bar";
+import { Icon } from "@/components/ui/icon";
+import type { IconName } from "@/types/icon";
+
+function tab(title: string, chosen: IconName, idle: IconName): BottomTabNavigationOptions {
+  return {
+    title,
+    tabBarIcon: ({ focused, size, color }) => <Icon name={focused ? chosen : idle} size={size} color={String(color)} />,
+  };
+}
+
+export default function MainTabs(): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <Tabs tabBar={(bar) => <PillTabBar {...bar} />} screenOptions={{ headerShown: false }}>
+      <Tabs.Screen name="index" options={tab(t("common.tabs.map"), "map", "map-outline")} />
+      <Tabs.Screen name="library" options={tab(t("common.tabs.library"), "albums", "albums-outline")} />
+    </Tabs>
+  );
+}

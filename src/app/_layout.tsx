@@ -1,0 +1,28 @@
+import "@/theme/global.css";
+
+import { Stack } from "expo-router";
+import { hide, preventAutoHideAsync } from "expo-splash-screen";
+import { type ReactElement, useEffect } from "react";
+
+import { useAppReady } from "@/hooks/use-app-ready";
+import { AppShell } from "@/providers/app-shell";
+
+void preventAutoHideAsync();
+
+/** A link straight to an inner screen still has the tabs behind it. */
+export const unstable_settings = { anchor: "(tabs)" };
+
+export default function AppRoot(): ReactElement | null {
+  const ready = useAppReady();
+
+  useEffect(() => {
+    if (ready) hide();
+  }, [ready]);
+
+  if (!ready) return null;
+  return (
+    <AppShell>
+      <Stack screenOptions={{ headerShown: false }} />
+    </AppShell>
+  );
+}

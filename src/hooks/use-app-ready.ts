@@ -1,0 +1,20 @@
+import { useFonts } from "expo-font";
+import { useEffect, useState } from "react";
+
+import { loadLibrary } from "@/store/library-store";
+import { bootRide } from "@/tasks/ride-control";
+import { TYPEFACES } from "@/theme/typefaces";
+
+import { attempt } from "./attempt";
+
+/** True once the fonts, the ride and the library have loaded or failed: nothing leaves the rider on the splash. */
+export function useAppReady(): boolean {
+  const [fontsLoaded, fontError] = useFonts(TYPEFACES);
+  const [storesLoaded, setStoresLoaded] = useState(false);
+
+  useEffect(() => {
+    void Promise.all([attempt(bootRide()), loadLibrary()]).then(() => setStoresLoaded(true));
+  }, []);
+
+  return storesLoaded && (fontsLoaded || fontError !== null);
+}

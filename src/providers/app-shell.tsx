@@ -1,0 +1,38 @@
+import { DarkTheme, DefaultTheme, ThemeProvider } from "expo-router";
+import { StatusBar } from "expo-status-bar";
+import { setBackgroundColorAsync } from "expo-system-ui";
+import { type PropsWithChildren, type ReactElement, useEffect, useMemo } from "react";
+import { I18nextProvider } from "react-i18next";
+
+import { OverlayHost } from "@/components/ui/overlay-host";
+import { ThemeScope } from "@/components/ui/theme-scope";
+import { useNight, usePalette } from "@/hooks/use-palette";
+import { translator } from "@/i18n/translator";
+import { receiveNotices } from "@/services/notifier";
+import { showToast } from "@/store/toast-store";
+
+/** What every screen stands on: language, day or night, toasts and dialogs. */
+export function AppShell({ children }: PropsWithChildren): ReactElement {
+  const night = useNight();
+  const { background } = usePalette();
+  const navigationTheme = useMemo(() => {
+    const base = night ? DarkTheme : DefaultTheme;
+    return { ...base, colors: { ...base.colors, background } };
+  }, [night, background]);
+
+  useEffect(() => receiveNotices(showToast), []);
+  // The window shows behind the keyboard and between screens, and must not flash white at night.
+  useEffect(() => void setBackgroundColorAsync(background), [background]);
+
+  return (
+    <I18nextProvider i18n={translator}>
+      <ThemeProvider value={navigationTheme}>
+        <ThemeScope>
+          <StatusBar style={night ? "light" : "dark"} />
+          {children}
+          <OverlayHost />
+        </ThemeScope>
+      </ThemeProvider>
+    </I18nextProvider>
+  );
+}

@@ -1,0 +1,6 @@
+// One import per weight: the package's index would bundle all eighteen.
+import { Roboto_400Regular } from "@expo-google-fonts/roboto/400Regular";
+import { Roboto_500Medium } from "@expo-google-fonts/roboto/500Medium";
+import { Roboto_700Bold } from "@expo-google-fonts/roboto/700Bold";
+
+export const TYPEFACES = { Roboto_400Regular, Roboto_500Medium, Roboto_700Bold };
