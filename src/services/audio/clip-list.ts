@@ -1,0 +1,62 @@
+import type { AudioOutput, Sound } from "./types";
+import type { Waits } from "./waits";
+
+const STALLED_AFTER_MS = 10_000;
+
+interface Clip {
+  uri: string;
+  /** Loaded at its first turn, and kept while it is paused. */
+  sound?: Sound;
+  resolve: () => void;
+  reject: (error: unknown) => void;
+}
+
+/** Voice clips, played in order and one at a time. */
+export class ClipList {
+  private clips: Clip[] = [];
+  private progressed = false;
+
+  constructor(
+    private readonly output: AudioOutput,
+    private readonly waits: Waits,
+  ) {}
+
+  get isEmpty(): boolean {
+    return this.clips.length === 0;
+  }
+
+  add(uri: string): Promise<void> {
+    return new Promise((resolve, reject) => this.clips.push({ uri, resolve, reject }));
+  }
+
+  clear(): void {
+    for (const clip of this.clips.splice(0)) {
+      clip.sound?.close();
+      clip.resolve();
+    }
+  }
+
+  /** Plays the first clip to its end, or pauses it where it is once `mustYield` holds. */
+  async playFirst(mustYield: () => boolean): Promise<void> {
+    const [clip] = this.clips;
+    const sound = (clip.sound ??= this.output.clip(clip.uri, () => (this.progressed = true)));
+    const cleared = (): boolean => this.clips[0] !== clip;
+    let progressedAtMs = 0;
+    let stalled = false;
+
+    sound.play();
+    const outcome = await this.waits.until(sound.ended, (waitedMs) => {
+      if (this.progressed) progressedAtMs = waitedMs;
+      this.progressed = false;
+      stalled = waitedMs - progressedAtMs >= STALLED_AFTER_MS;
+      return stalled || cleared() || mustYield();
+    });
+    if (cleared()) return;
+    if (outcome.kind === "gaveUp" && !stalled) return sound.pause();
+
+    this.clips.shift();
+    sound.close();
+    if (outcome.kind === "done") clip.resolve();
+    else clip.reject(outcome.kind === "failed" ? outcome.error : new Error("The clip stopped playing."));
+  }
+}
