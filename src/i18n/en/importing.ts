@@ -1,1 +1,35 @@
-export const importing = {} as const;
+export const importing = {
+  refused: {
+    empty: "No track data found",
+    tooLarge: "This file is over the limit of {{limit, number}} MB",
+    tooManyPoints: "This file is over the limit of {{limit, number}} points",
+    tooDeep: "This file is nested deeper than the limit of {{limit, number}} levels",
+    malformed: "This file is damaged at or after line {{line, number}}",
+    unreadable: "This file could not be read",
+    unsaved: "This file could not be saved. Free some space and try again.",
+  },
+  warning: {
+    cutOff: "This file is cut off. Only the part before the cut was read.",
+    skipped_one: "{{count, number}} point has no valid position and was left out.",
+    skipped_other: "{{count, number}} points have no valid position and were left out.",
+    unclearTime: "Times such as “{{example}}” are unclear and were left out. Write them year first: 2025-03-14 09:30.",
+  },
+  fault: {
+    damaged: "A library file was damaged and has been set aside. The rest of your library is safe.",
+    newer: "Part of your library was saved by a newer version of this app. Update the app to see it.",
+    unreadable: "Part of your library could not be read. Nothing was changed. Restart the app to try again.",
+    missing: "This item is no longer in your library.",
+  },
+  recoveredTrack: "Recovered track",
+  sample: {
+    name: "Sample trail (made up)",
+    notes: "This trail and its hazards are made up, for trying the app. Do not ride it.",
+    description: "Made up for the sample trail.",
+    washout: "Dry creek",
+    village: "Village",
+    fuel: "Fuel drums",
+    hairpin: "Tight hairpin",
+    drop: "Steep drop",
+    camp: "High camp",
+  },
+} as const;
