@@ -1,0 +1,95 @@
+import { z } from "zod";
+
+import { metresBetween } from "@/lib/geo/sphere";
+import type { Fix } from "@/types/geo";
+import type { FollowProgress } from "@/types/ride";
+
+import { type Approach, approachesTo, type Course, placeAt } from "./course";
+import { guessSchema, nextGuesses, type Travel } from "./guesses";
+import { spotOf } from "./legs";
+import { nearestOn } from "./nearest";
+
+export const followStateSchema = z.object({
+  /** Best first. Empty until the rider joins the course. */
+  guesses: z.array(guessSchema),
+  /** Where and when the guesses were made. */
+  anchor: z.object({ lat: z.number(), lon: z.number(), at: z.number(), speedMps: z.number() }).nullable(),
+});
+export type FollowState = z.infer<typeof followStateSchema>;
+
+export const START_FOLLOWING: FollowState = { guesses: [], anchor: null };
+
+const POOREST_ACCURACY_M = 100;
+/** Further off than this, the nearest place is shown but not remembered: the rider may rejoin anywhere. */
+const ON_COURSE_M = 60;
+/** How much further than the nearest leg the rider's own leg may be. */
+const SPARE_REACH_M = 25;
+const APPROACHES_EACH_WAY = 4;
+/** A shorter move may be drift, which must not pile up as evidence while the rider stands. */
+const LEAST_MOVE_M = 8;
+/** Below this a phone's heading is noise. */
+const HEADING_SPEED_MPS = 1.5;
+/** Someone this near the end of a loop, who has ridden none of it, is about to start. */
+const TRAILHEAD_M = 150;
+
+function travelSince({ anchor }: FollowState, fix: Fix): Travel {
+  const leastM = anchor ? metresBetween(anchor, fix) : 0;
+  const bySpeedM = anchor ? (Math.max(anchor.speedMps, fix.speedMps ?? 0) * (fix.at - anchor.at)) / 1000 : 0;
+  return {
+    leastM,
+    mostM: Math.max(leastM, bySpeedM),
+    headingDeg: (fix.speedMps ?? 0) >= HEADING_SPEED_MPS ? fix.headingDeg : null,
+    accuracyM: fix.accuracyM,
+  };
+}
+
+/** Drops the places at the end of a loop for a rider who is waiting to start it. */
+function beforeJoining(approaches: Approach[], fix: Fix, offTrackM: number, course: Course): Approach[] {
+  if (metresBetween(fix, placeAt(course, 0)) > offTrackM + TRAILHEAD_M) return approaches;
+  const closesLoop = metresBetween(placeAt(course, 0), placeAt(course, course.lengthM)) < course.lengthM / 2;
+  const lastStretchM = Math.max(course.lengthM / 2, course.lengthM - TRAILHEAD_M);
+  return closesLoop ? approaches.filter(({ alongM }) => alongM < lastStretchM) : approaches;
+}
+
+/** Where the rider is on the course. `progress` is null for a fix too poor to tell. */
+export function stepFollow(
+  state: FollowState,
+  fix: Fix,
+  course: Course,
+): { state: FollowState; progress: FollowProgress | null } {
+  if (fix.accuracyM > POOREST_ACCURACY_M) return { state, progress: null };
+  const spot = spotOf(fix);
+  const nearest = nearestOn(course.legs, course.byPlace, spot);
+  const onCourse = nearest.awayM <= ON_COURSE_M;
+  const lastM = state.guesses[0]?.alongM ?? 0;
+  const reachM = SPARE_REACH_M + fix.accuracyM;
+  const around = onCourse
+    ? approachesTo(course, spot, nearest.awayM + reachM, lastM, APPROACHES_EACH_WAY)
+    : approachesTo(course, spotOf(placeAt(course, nearest.alongM)), SPARE_REACH_M, lastM, APPROACHES_EACH_WAY);
+
+  const { anchor } = state;
+  const travel = travelSince(state, fix);
+  const approaches = anchor ? around : beforeJoining(around, fix, nearest.awayM, course);
+  const guesses = nextGuesses(state.guesses, approaches, travel, course);
+  const { alongM: doneM, backwards } = guesses[0] ?? { alongM: lastM, backwards: false };
+  const progress = {
+    doneM,
+    leftM: Math.max(0, course.lengthM - doneM),
+    offTrackM: nearest.awayM,
+    onLine: placeAt(course, doneM),
+    backwards,
+  };
+
+  const moved = !anchor || travel.leastM >= Math.max(LEAST_MOVE_M, fix.accuracyM);
+  if (!onCourse || !moved || guesses.length === 0) return { state, progress };
+  const speedMps = fix.speedMps ?? (anchor ? (1000 * travel.leastM) / Math.max(1000, fix.at - anchor.at) : 0);
+  return { state: { guesses, anchor: { lat: fix.lat, lon: fix.lon, at: fix.at, speedMps } }, progress };
+}
+
+/** The same place on the same leg, for the course built the other way round. */
+export function reverseFollow({ guesses, anchor }: FollowState, lengthM: number): FollowState {
+  return {
+    anchor,
+    guesses: guesses.slice(0, 1).map(({ alongM }) => ({ alongM: lengthM - alongM, backwards: false, cost: 0 })),
+  };
+}

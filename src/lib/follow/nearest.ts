@@ -1,0 +1,66 @@
+import { buildLegTree, LEGS_PER_LEAF, type LegTree, squaredToBox } from "./leg-tree";
+import { alongLegM, type Legs, overGroundM, shareOnLeg, type Spot, squaredToLeg } from "./legs";
+
+/** A place on a course, and how far it is from the point that was asked about. */
+export interface Pass {
+  alongM: number;
+  awayM: number;
+}
+
+/** A box is opened only if it could beat the best so far by this much. */
+const SLACK_M = 0.25;
+const SLACK_SHARE = 0.001;
+
+const GRID_CELLS = 2 ** 16;
+const MOST_LEGS = 2 ** 21;
+
+function spreadBits(value: number): number {
+  value = (value | (value << 8)) & 0x00ff00ff;
+  value = (value | (value << 4)) & 0x0f0f0f0f;
+  value = (value | (value << 2)) & 0x33333333;
+  return (value | (value << 1)) & 0x55555555;
+}
+
+/** Groups legs by where they lie (along a Z-order curve), so that the laps of a circuit share their boxes. */
+export function treeByPlace(legs: Legs, inOrder: LegTree): LegTree {
+  const [wide, deep] = [legs.x, legs.y, legs.z]
+    .map((values, axis) => {
+      const low = inOrder.boxes[6 + 2 * axis];
+      return { values, low, spanM: inOrder.boxes[7 + 2 * axis] - low };
+    })
+    .sort((a, b) => b.spanM - a.spanM);
+  const cellsPerM = GRID_CELLS / (wide.spanM + 1);
+  const keys = new Float64Array(legs.from.length);
+  for (let leg = 0; leg < keys.length; leg++) {
+    const a = legs.from[leg];
+    const column = ((wide.values[a] + wide.values[a + 1]) / 2 - wide.low) * cellsPerM;
+    const row = ((deep.values[a] + deep.values[a + 1]) / 2 - deep.low) * cellsPerM;
+    keys[leg] = (2 * spreadBits(column) + spreadBits(row)) * MOST_LEGS + leg;
+  }
+  return buildLegTree(legs, new Uint32Array(keys.sort().map((key) => key % MOST_LEGS)));
+}
+
+/** The nearest place of all, however far. */
+export function nearestOn(legs: Legs, { order, firstLeaf, boxes }: LegTree, spot: Spot): Pass {
+  let [best2, worth2, bestLeg] = [Infinity, Infinity, 0];
+  const open = (node: number): void => {
+    if (node < firstLeaf) {
+      const left2 = squaredToBox(boxes, 2 * node, spot);
+      const right2 = squaredToBox(boxes, 2 * node + 1, spot);
+      if (left2 <= right2 && left2 < worth2) open(2 * node);
+      if (right2 < worth2) open(2 * node + 1);
+      if (left2 > right2 && left2 < worth2) open(2 * node);
+      return;
+    }
+    const first = (node - firstLeaf) * LEGS_PER_LEAF;
+    for (let i = first; i < first + LEGS_PER_LEAF && i < order.length; i++) {
+      const away2 = squaredToLeg(legs, order[i], shareOnLeg(legs, order[i], spot), spot);
+      if (away2 >= best2) continue;
+      best2 = away2;
+      bestLeg = order[i];
+      worth2 = Math.max(0, Math.sqrt(best2) * (1 - SLACK_SHARE) - SLACK_M) ** 2;
+    }
+  };
+  open(1);
+  return { alongM: alongLegM(legs, bestLeg, shareOnLeg(legs, bestLeg, spot)), awayM: overGroundM(Math.sqrt(best2)) };
+}
