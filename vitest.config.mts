@@ -4,7 +4,7 @@ import { configDefaults, defineConfig } from "vitest/config";
 const folder = (path: string): string => fileURLToPath(new URL(path, import.meta.url));
 
 export default defineConfig({
-  resolve: { alias: { "@/assets": folder("assets"), "@": folder("src") } },
+  resolve: { alias: { "@/assets": folder("assets"), "@test": folder("test"), "@": folder("src") } },
   test: {
     projects: [
       {
