@@ -29,7 +29,7 @@ export function EmptyState({ icon, title, body, children }: EmptyStateProps): Re
       <AppText tone="muted" className="max-w-sm text-center">
         {body}
       </AppText>
-      <View className="mt-3 w-full max-w-sm gap-2">{children}</View>
+      {children && <View className="mt-3 w-full max-w-sm gap-2">{children}</View>}
     </View>
   );
 }

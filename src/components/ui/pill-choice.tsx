@@ -12,7 +12,7 @@ interface PillChoiceProps<Value> {
   label: string;
   options: readonly { value: Value; label: string; icon?: IconName }[];
   value: Value | null;
-  onChange(value: Value): void;
+  onChange(value: NoInfer<Value>): void;
   /** 56 dp, for gloves. */
   large?: boolean;
 }

@@ -1,0 +1,27 @@
+import { FlashList } from "@shopify/flash-list";
+import { type ReactElement, useMemo, useState } from "react";
+
+import { useLibraryStore } from "@/store/library-store";
+import type { Trail } from "@/types/library";
+
+import { useShelfList } from "./use-shelf-list";
+import { TrailRow } from "./trail-row";
+import { TrailSheet } from "./trail-sheet";
+
+export function TrailList({ kind }: { kind: Trail["kind"] }): ReactElement {
+  const all = useLibraryStore((library) => library.trails);
+  const trails = useMemo(() => all.filter((trail) => trail.kind === kind), [all, kind]);
+  const [openId, setOpenId] = useState<string | null>(null);
+  const open = trails.find((trail) => trail.id === openId);
+  return (
+    <>
+      <FlashList
+        {...useShelfList(kind)}
+        data={trails}
+        keyExtractor={(trail) => trail.id}
+        renderItem={({ item }) => <TrailRow trail={item} onOpen={() => setOpenId(item.id)} />}
+      />
+      {open && <TrailSheet trail={open} onClose={() => setOpenId(null)} />}
+    </>
+  );
+}

@@ -1,0 +1,12 @@
+import { translator } from "@/i18n/translator";
+import type { Trail } from "@/types/library";
+
+/** "Recorded 4 May 2026". */
+export function trailOrigin(trail: Trail): string {
+  const date = new Date(trail.createdAt).toLocaleDateString(translator.language, {
+    day: "numeric",
+    month: "short",
+    year: "numeric",
+  });
+  return translator.t(`library.trail.${trail.kind === "track" ? trail.source : "imported"}`, { date });
+}

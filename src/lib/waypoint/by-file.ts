@@ -1,0 +1,19 @@
+import type { SourceFile, Waypoint } from "@/types/library";
+
+export interface FileWaypoints {
+  /** Null for those that the rider made. */
+  file: SourceFile | null;
+  waypoints: Waypoint[];
+}
+
+/** The rider's own come first. The rest keep their order. */
+export function waypointsByFile(waypoints: readonly Waypoint[]): FileWaypoints[] {
+  const groups = new Map<string | undefined, FileWaypoints>([[undefined, { file: null, waypoints: [] }]]);
+  for (const waypoint of waypoints) {
+    const file = waypoint.sourceFile;
+    const group = groups.get(file?.id);
+    if (group) group.waypoints.push(waypoint);
+    else groups.set(file?.id, { file, waypoints: [waypoint] });
+  }
+  return [...groups.values()].filter((group) => group.waypoints.length > 0);
+}
