@@ -1,7 +1,7 @@
 // Installs the locked dependencies when they are missing or out of date. Plain JavaScript, as it runs before any install.
 import { execSync } from "node:child_process";
 import { createHash } from "node:crypto";
-import { existsSync, readFileSync, writeFileSync } from "node:fs";
+import { cpSync, existsSync, readFileSync, writeFileSync } from "node:fs";
 import { fileURLToPath } from "node:url";
 
 process.chdir(fileURLToPath(new URL("..", import.meta.url)));
@@ -17,3 +17,6 @@ if (!existsSync(STAMP) || readFileSync(STAMP, "utf8") !== lockfileHash) {
   });
   writeFileSync(STAMP, lockfileHash);
 }
+
+// The browser's map runs its worker from a file of its own, which Metro does not bundle.
+cpSync("node_modules/maplibre-gl/dist/maplibre-gl-worker.mjs", "public/maplibre/maplibre-gl-worker.mjs");

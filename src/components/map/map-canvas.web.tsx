@@ -1,0 +1,78 @@
+import "maplibre-gl/dist/maplibre-gl.css";
+
+import { Asset } from "expo-asset";
+import { Map as GlMap, setWorkerUrl } from "maplibre-gl";
+import { type ReactElement, useEffect, useEffectEvent, useImperativeHandle, useRef, useState } from "react";
+
+import type { CameraMove } from "@/lib/map/camera";
+
+import { StyledMap, watchLongPress } from "./browser-map";
+import { MAP_IMAGES, type MapCamera, type MapCanvasProps, MAX_ZOOM, WHOLE_WORLD } from "./map-parts";
+
+setWorkerUrl("/maplibre/maplibre-gl-worker.mjs");
+
+const FILL = { position: "absolute", inset: 0, isolation: "isolate" } as const;
+
+function moveCamera(map: GlMap, { durationMs, ...view }: CameraMove): void {
+  map.resize();
+  if ("bounds" in view) {
+    // fitBounds adds its padding to the map's own, which the last move left set.
+    map.jumpTo({ padding: view.padding });
+    map.fitBounds(view.bounds, { bearing: view.bearing, duration: durationMs });
+  } else {
+    map.easeTo({ ...view, duration: durationMs, easing: (share) => share });
+  }
+}
+
+export function MapCanvas(props: MapCanvasProps): ReactElement {
+  const { baseStyle, label, cameraRef, onGesture, onSettle, onLongPress, children } = props;
+  const container = useRef<HTMLDivElement>(null);
+  const glMap = useRef<GlMap>(null);
+  // A new style drops every source, so each one that loads is a new value and the sources add themselves again.
+  const [styled, setStyled] = useState<{ map: GlMap } | null>(null);
+  const gestured = useEffectEvent(onGesture);
+  const settled = useEffectEvent(onSettle);
+  const longPressed = useEffectEvent(onLongPress);
+
+  useEffect(() => {
+    const map = new GlMap({
+      container: container.current!,
+      ...WHOLE_WORLD,
+      maxZoom: MAX_ZOOM,
+      attributionControl: false,
+      dragRotate: false,
+      touchPitch: false,
+      fadeDuration: 0,
+    });
+    glMap.current = map;
+    map.touchZoomRotate.disableRotation();
+    map.setMissingStyleImageResolver(async (name) => {
+      if (!(name in MAP_IMAGES)) return;
+      const { data } = await map.loadImage(Asset.fromModule(MAP_IMAGES[name]).uri);
+      if (!map.hasImage(name)) map.addImage(name, data);
+    });
+    map.on("style.load", () => setStyled({ map }));
+    map.on("movestart", ({ originalEvent }) => originalEvent && gestured());
+    map.on("wheel", () => gestured());
+    map.on("moveend", () => settled({ lat: map.getCenter().lat, lon: map.getCenter().wrap().lng }, map.getZoom()));
+    watchLongPress(map, (place) => longPressed(place));
+    return () => map.remove();
+  }, []);
+
+  useEffect(() => {
+    glMap.current?.setStyle(baseStyle, { diff: false });
+  }, [baseStyle]);
+
+  const map = styled?.map;
+  useImperativeHandle<MapCamera | null, MapCamera | null>(
+    cameraRef,
+    () => (map ? { move: (move) => moveCamera(map, move) } : null),
+    [map],
+  );
+
+  return (
+    <div ref={container} style={FILL} role="group" aria-label={label}>
+      <StyledMap value={styled}>{children}</StyledMap>
+    </div>
+  );
+}

@@ -1,0 +1,46 @@
+import { useIsFocused } from "expo-router";
+import { type ReactElement, useMemo, useRef, useState } from "react";
+import { useTranslation } from "react-i18next";
+
+import { useNight } from "@/hooks/use-palette";
+import { plainBaseStyle } from "@/lib/map/layers";
+import { dropPin, moveFocus, releaseCamera } from "@/store/map-store";
+import { MAP_COLOURS } from "@/theme/map-colours";
+
+import { CameraOperator } from "./camera-operator";
+import { MapCanvas } from "./map-canvas";
+import { MapOverlays } from "./map-overlays";
+import type { MapCamera } from "./map-parts";
+
+export function RideMap(): ReactElement {
+  const { t } = useTranslation();
+  const colours = MAP_COLOURS[useNight() ? "night" : "day"];
+  const baseStyle = useMemo(() => plainBaseStyle(colours), [colours]);
+  const inView = useIsFocused();
+  const [camera, setCamera] = useState<MapCamera | null>(null);
+  const [handZoom, setHandZoom] = useState(0);
+  const movedByHand = useRef(false);
+
+  return (
+    <>
+      <MapCanvas
+        baseStyle={baseStyle}
+        label={t("ride.map.label")}
+        cameraRef={setCamera}
+        onGesture={() => {
+          movedByHand.current = true;
+          releaseCamera();
+        }}
+        onSettle={(centre, zoom) => {
+          moveFocus(centre);
+          if (movedByHand.current) setHandZoom(zoom);
+          movedByHand.current = false;
+        }}
+        onLongPress={dropPin}
+      >
+        <MapOverlays colours={colours} />
+      </MapCanvas>
+      {camera && inView && <CameraOperator camera={camera} handZoom={handZoom} />}
+    </>
+  );
+}

@@ -1,0 +1,102 @@
+import { type ReactElement, useState } from "react";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+import { useShallow } from "zustand/react/shallow";
+
+import { Button } from "@/components/ui/button";
+import { MapChip } from "@/components/ui/map-chip";
+import { attempt } from "@/hooks/attempt";
+import { useStartRide } from "@/hooks/use-start-ride";
+import { liftPin, useMapStore } from "@/store/map-store";
+import { shownRide, useRideStore } from "@/store/ride-store";
+import { stopAlertsOnly } from "@/tasks/ride-control";
+import type { LatLon } from "@/types/geo";
+
+import { AheadStrip } from "./ahead-strip";
+import { Banner } from "./banner";
+import type { Foldable } from "./fold-row";
+import { FollowPanel } from "./follow-panel";
+import { addWaypointAt } from "./map-buttons";
+import { PanelButton } from "./panel-button";
+import { RecordingPanel } from "./recording-panel";
+
+type Panel = "follow" | "recording";
+
+function PinPanel({ pin }: { pin: LatLon }): ReactElement {
+  const { t } = useTranslation();
+  const add = (): void => {
+    liftPin();
+    addWaypointAt(pin);
+  };
+  return (
+    <MapChip className="flex-row gap-1.5 p-1.5">
+      <PanelButton wide gold icon="flag" caption={t("ride.pin.add")} onPress={add} />
+      <PanelButton icon="close" caption={t("common.close")} label={t("ride.pin.remove")} onPress={liftPin} />
+    </MapChip>
+  );
+}
+
+function StartButtons(): ReactElement {
+  const { t } = useTranslation();
+  const { record, alertsOnly } = useStartRide();
+  const armed = useRideStore((ride) => ride.armedCount > 0);
+  return (
+    <View className="flex-row gap-2">
+      <Button large className="grow" icon="radio-button-on" label={t("ride.record.start")} onPress={record} />
+      {armed && (
+        <Button
+          large
+          className="shrink grow"
+          kind="plain"
+          icon="notifications"
+          label={t("ride.alertsOnly.title")}
+          onPress={alertsOnly}
+        />
+      )}
+    </View>
+  );
+}
+
+/** The panels at the foot of the map. Only one is open at a time, so that the map stays the largest thing. */
+export function RideDock(): ReactElement {
+  const { t } = useTranslation();
+  const { following, previewing, recording, alertsOnly } = useRideStore(
+    useShallow((ride) => ({
+      following: shownRide(ride).followed !== null,
+      previewing: ride.preview !== null,
+      recording: ride.recording !== null,
+      alertsOnly: ride.alertsOnly,
+    })),
+  );
+  const pin = useMapStore((map) => map.pin);
+  const [opened, setOpened] = useState<Panel | null>(null);
+  const fold = (panel: Panel): Foldable => ({
+    open: opened === panel,
+    onToggle: () => setOpened(opened === panel ? null : panel),
+  });
+
+  return (
+    <>
+      {pin && <PinPanel pin={pin} />}
+      <AheadStrip />
+      {following && <FollowPanel {...fold("follow")} />}
+      {!previewing && <RecordingPanel {...fold("recording")} />}
+      {alertsOnly && !previewing && (
+        <Banner
+          look="notice"
+          icon="notifications"
+          title={t("ride.alertsOnly.title")}
+          body={t(`ride.alertsOnly.${alertsOnly}`)}
+        >
+          <PanelButton
+            icon="close"
+            caption={t("ride.stop")}
+            label={t("ride.alertsOnly.stop")}
+            onPress={() => attempt(stopAlertsOnly())}
+          />
+        </Banner>
+      )}
+      {!following && !recording && !alertsOnly && !pin && <StartButtons />}
+    </>
+  );
+}

@@ -1,0 +1,97 @@
+import { type ReactElement, useEffect, useState } from "react";
+import { useTranslation } from "react-i18next";
+import { type LayoutRectangle, ScrollView, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+
+import { RoundButton } from "@/components/ui/round-button";
+import { useStartRide } from "@/hooks/use-start-ride";
+import { useTabBarInset } from "@/hooks/use-tab-bar-inset";
+import { setClearance, trackRider } from "@/store/map-store";
+import { useRideStore } from "@/store/ride-store";
+
+import { AlertsChip } from "./alerts-chip";
+import { Banner } from "./banner";
+import { HazardCard } from "./hazard-card";
+import { CameraButton, MarkHereButton } from "./map-buttons";
+import { RideBanners } from "./ride-banners";
+import { RideDock } from "./ride-dock";
+
+const EDGE_DP = 8;
+
+function PreviewBanner(): ReactElement {
+  const { t } = useTranslation();
+  const recording = useRideStore((ride) => ride.recording !== null);
+  return (
+    <View className="flex-1">
+      <Banner
+        look="gold"
+        icon="play-circle"
+        title={t("ride.preview.title")}
+        body={t(recording ? "ride.preview.bodyRecording" : "ride.preview.body")}
+      />
+    </View>
+  );
+}
+
+/** Everything over the map: news at the top, figures at the foot, and buttons along the sides of the part left clear. */
+export function RideOverlay(): ReactElement {
+  const { t } = useTranslation();
+  const { top, left, right } = useSafeAreaInsets();
+  const bottom = useTabBarInset();
+  const { record } = useStartRide();
+  const previewing = useRideStore((ride) => ride.preview !== null);
+  const ridingUnrecorded = useRideStore((ride) => !ride.recording && Boolean(ride.live.followed || ride.alertsOnly));
+
+  useEffect(() => {
+    if (previewing) trackRider();
+  }, [previewing]);
+
+  const [height, setHeight] = useState(0);
+  const [clear, setClear] = useState<LayoutRectangle | null>(null);
+  useEffect(() => {
+    // A tab that is out of view measures nothing.
+    if (!clear?.height || !height) return;
+    const [clearTop, clearHeight] = [Math.round(clear.y), Math.round(clear.height)];
+    setClearance({
+      top: clearTop,
+      height: clearHeight,
+      bottom: Math.max(0, Math.round(height) - clearTop - clearHeight),
+    });
+  }, [clear, height]);
+
+  return (
+    <View
+      pointerEvents="box-none"
+      onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)}
+      className="w-full max-w-xl flex-1 gap-1.5 self-center"
+      style={{
+        paddingTop: top + EDGE_DP,
+        paddingBottom: bottom + EDGE_DP,
+        paddingLeft: left + EDGE_DP,
+        paddingRight: right + EDGE_DP,
+      }}
+    >
+      <View pointerEvents="box-none" className="flex-row items-center justify-between gap-2">
+        {previewing ? <PreviewBanner /> : <AlertsChip />}
+        <CameraButton />
+      </View>
+      <ScrollView className="grow-0" contentContainerClassName="gap-1.5">
+        <HazardCard />
+        <RideBanners />
+      </ScrollView>
+      <View
+        pointerEvents="box-none"
+        onLayout={({ nativeEvent }) => setClear(nativeEvent.layout)}
+        className="min-h-14 flex-1 flex-row-reverse items-end justify-between"
+      >
+        <View>{!previewing && <MarkHereButton />}</View>
+        {!previewing && ridingUnrecorded && (
+          <RoundButton look="map" active icon="radio-button-on" label={t("ride.record.start")} onPress={record} />
+        )}
+      </View>
+      <View className="gap-1">
+        <RideDock />
+      </View>
+    </View>
+  );
+}
