@@ -48,8 +48,8 @@ const NO_CONTENT: GpxContent = { lines: [], waypoints: [], warnings: [] };
 export const useImportStore = create<ImportState>(() => IDLE);
 const { getState, setState } = useImportStore;
 
-const inTurn = createQueue();
 const contents = new Map<string, GpxContent>();
+let inTurn = createQueue();
 let cancellation = new AbortController();
 let reading = { done: 0, total: 0 };
 
@@ -82,7 +82,8 @@ async function readFile(file: IncomingFile, signal: AbortSignal): Promise<void> 
   let error: string | null = null;
   try {
     checkFileSize(file.sizeBytes ?? 0);
-    content = await readGpx(await file.read(), file.name, { signal, pause: createPacer(), onProgress: showReading });
+    const onProgress = (share: number): void => (signal.aborted ? undefined : showReading(share));
+    content = await readGpx(await file.read(), file.name, { signal, pause: createPacer(), onProgress });
   } catch (cause) {
     error = refusalText(cause);
   }
@@ -112,6 +113,8 @@ export function setWiden(key: string, widen: boolean): void {
 export function cancelImport(): void {
   cancellation.abort();
   cancellation = new AbortController();
+  // A file from a cloud drive may never finish reading, and must not hold up the next import.
+  inTurn = createQueue();
   reading = { done: 0, total: 0 };
   contents.clear();
   setState(IDLE);

@@ -26,28 +26,34 @@ const CACHED_LINES = 4;
 export const useLibraryStore = create<LibraryState>(() => ({ trails: [], waypoints: [], problem: null }));
 const { getState, setState } = useLibraryStore;
 
+type Part = "trails" | "waypoints";
+
+/** Faults that trying again won't mend stay on show. A failed read is shown only until a later one works. */
+let lastingProblem: string | null = null;
 let failedReads = 0;
 
 function report(error: LibraryError): void {
   if (error.fault === "unreadable") failedReads++;
+  else lastingProblem = error.message;
   setState({ problem: error.message });
 }
 
 const files = openAppLibrary(report);
 // Each change starts from the state that the one before it left.
 const inTurn = createQueue();
-const loaded = new Set<"trails" | "waypoints">();
+const loads = new Map<Part, "whole" | "failed">();
 const recentLines = new Map<string, Promise<Polyline>>();
 
 /** A part that could not be read in full is tried again on the next call. */
-function loadOnce(part: "trails" | "waypoints", read: () => Promise<Partial<LibraryState>>): Promise<void> {
-  if (loaded.has(part)) return Promise.resolve();
-  return inTurn(async () => {
-    if (loaded.has(part)) return;
+async function loadOnce(part: Part, read: () => Promise<Partial<LibraryState>>): Promise<void> {
+  if (loads.get(part) === "whole") return;
+  await inTurn(async () => {
+    if (loads.get(part) === "whole") return;
     const failedBefore = failedReads;
-    setState(await read());
-    if (failedReads === failedBefore) loaded.add(part);
-  }).catch((error: unknown) => report(asLibraryError(error)));
+    await read().then(setState, (error: unknown) => report(asLibraryError(error)));
+    loads.set(part, failedReads === failedBefore ? "whole" : "failed");
+    if (![...loads.values()].includes("failed")) setState({ problem: lastingProblem });
+  });
 }
 
 /** All that alerts need, for a start with no screen. Never rejects: see `problem`. */

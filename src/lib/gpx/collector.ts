@@ -11,6 +11,9 @@ interface OpenLine extends Omit<NewLine, "line"> {
   points: PolylineBuilder;
 }
 
+const STRUCTURE = new Set(["trk", "rte", "trkseg", "trkpt", "rtept", "wpt"]);
+const isStructure = ({ name }: XmlElement): boolean => STRUCTURE.has(name);
+
 /** Gathers a file's lines and waypoints from its elements, batch after batch. */
 export class GpxCollector {
   readonly lines: NewLine[] = [];
@@ -36,10 +39,8 @@ export class GpxCollector {
           break;
         case "trkpt":
         case "rtept":
-          this.takePoint(element);
-          break;
         case "wpt":
-          this.takeWaypoint(element);
+          this.takePoint(element);
           break;
         case "metadata":
         case "extensions":
@@ -79,6 +80,12 @@ export class GpxCollector {
   }
 
   private takePoint(point: XmlElement): void {
+    if (point.children.some(isStructure)) {
+      // Its closing tag is missing, so all that follows seems to lie within it.
+      this.takePoint({ ...point, children: point.children.filter((child) => !isStructure(child)) });
+      return this.take(point.children.filter(isStructure));
+    }
+    if (point.name === "wpt") return this.takeWaypoint(point);
     const { points } = this.current ?? this.startLine(point.name === "trkpt" ? "track" : "route");
     if (!point.resumed) this.addPoint(points, point);
     if (point.name !== "rtept") return;

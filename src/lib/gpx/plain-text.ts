@@ -1,10 +1,14 @@
 import { decodeHTMLStrict } from "entities/decode";
 
 const CDATA_OR_COMMENT = /<!\[CDATA\[([\s\S]*?)(?:\]\]>|$)|<!--[\s\S]*?(?:-->|$)/g;
-const UNSEEN_HTML = /<(script|style|head)\b[\s\S]*?(?:<\/\1\s*>|$)|<!--[\s\S]*?(?:-->|$)|<!doctype[^<>]*>/gi;
 
-// Only tags that HTML has, so that a waypoint named "<Start>" keeps its name.
-const htmlTags = (names: string): RegExp => new RegExp(`</?(?:${names})(?:\\s[^<>]*)?/?>`, "gi");
+// Only tags and attributes as HTML has them, so that a waypoint named "<Start>" or "<Big rock>" keeps its name.
+const TAG_END = "(?:\\s+[\\w:-]+\\s*=[^<>]*|\\s*/?)>";
+const htmlTags = (names: string): RegExp => new RegExp(`</?(?:${names})${TAG_END}`, "gi");
+const UNSEEN_HTML = new RegExp(
+  `<(script|style|head)${TAG_END}[\\s\\S]*?(?:</\\1>|$)|<!--[\\s\\S]*?(?:-->|$)|<!doctype[^<>]*>`,
+  "gi",
+);
 const LINE_BREAKS = htmlTags(
   "p|br|hr|div|h[1-6]|ul|ol|li|dl|dt|dd|table|tr|pre|blockquote|center|figure|figcaption|section",
 );
