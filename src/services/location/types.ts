@@ -23,7 +23,7 @@ export type DeliveryHandler = (fixes: Fix[]) => Promise<void>;
 export interface LocationSource {
   /** Call once, as the entry file loads: a headless start unregisters a task that is not defined by then. */
   onDelivery(handler: DeliveryHandler): void;
-  /** Safe to repeat. Rejects when the platform refuses, and no feed is running then. */
+  /** Safe to repeat. Rejects when the platform refuses. */
   run(mode: FeedMode, notice: FeedNotice): Promise<void>;
   lastKnown(): Promise<Fix | null>;
 }

@@ -1,0 +1,3 @@
+import { device, isAndroid } from "./device";
+
+export const isBatteryOptimizationEnabledAsync = async () => isAndroid && device.batteryRestricted;

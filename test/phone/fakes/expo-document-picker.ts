@@ -1,0 +1,1 @@
+export { takePicked as getDocumentAsync } from "./picker";

@@ -1,0 +1,2 @@
+// Metro compiles the stylesheet. Under jest a class name styles nothing.
+export {};
