@@ -2,12 +2,23 @@
 import "tsx/cjs";
 
 import type { ExpoConfig } from "expo/config";
+import { type ConfigPlugin, withAndroidManifest } from "expo/config-plugins";
 
 import { version } from "./package.json";
 import { permissions } from "./src/i18n/en/permissions";
 
 const APP_ID = "com.offroadgps.app";
 const SPLASH_BACKGROUND = "#0c0a09";
+
+/** expo-image-picker won't open the camera without this on Android 9 and older, so it is kept for those alone. */
+const withStorageForOldCameras: ConfigPlugin = (base) =>
+  withAndroidManifest(base, (mod) => {
+    for (const { $ } of mod.modResults.manifest["uses-permission"] ?? []) {
+      if ($["android:name"] !== "android.permission.WRITE_EXTERNAL_STORAGE") continue;
+      Object.assign($, { "android:maxSdkVersion": "28", "tools:replace": "android:maxSdkVersion" });
+    }
+    return mod;
+  });
 
 const config: ExpoConfig = {
   name: "Off Road GPS",
@@ -29,11 +40,7 @@ const config: ExpoConfig = {
       "android.permission.REQUEST_IGNORE_BATTERY_OPTIMIZATIONS",
       "android.permission.VIBRATE",
     ],
-    blockedPermissions: [
-      "android.permission.SYSTEM_ALERT_WINDOW",
-      "android.permission.READ_EXTERNAL_STORAGE",
-      "android.permission.WRITE_EXTERNAL_STORAGE",
-    ],
+    blockedPermissions: ["android.permission.SYSTEM_ALERT_WINDOW", "android.permission.READ_EXTERNAL_STORAGE"],
   },
   web: { output: "single", favicon: "./assets/images/favicon.png" },
   plugins: [
@@ -72,4 +79,4 @@ const config: ExpoConfig = {
   experiments: { typedRoutes: true },
 };
 
-export default config;
+export default withStorageForOldCameras(config);

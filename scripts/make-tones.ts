@@ -18,10 +18,10 @@ const times = (count: number, notes: Note[]): Note[] => Array.from({ length: cou
 // tenths of a second, so each lead-in still shows its kind without them.
 const RAPID_HIGH_PIP: Note = [2900, 2900, 65, 45];
 const EVEN_BEEP: Note = [2100, 2100, 210, 130];
-const FALLING_SWEEP: Note = [1900, 1000, 330, 40];
+const FALLING_SWEEP: Note = [2000, 1100, 330, 40];
 const RISING_CHIME: Note[] = [
-  [1050, 1050, 400, 0],
-  [1400, 1400, 250, 30],
+  [1000, 1000, 400, 0],
+  [1250, 1250, 250, 30],
 ];
 
 const TONES: Record<string, Note[]> = {
@@ -32,7 +32,7 @@ const TONES: Record<string, Note[]> = {
   "off-track-lead-in": times(2, [FALLING_SWEEP]),
   "off-track": times(4, [FALLING_SWEEP]),
   "info-lead-in": RISING_CHIME,
-  info: [RISING_CHIME[0], [1400, 1400, 600, 30]],
+  info: [RISING_CHIME[0], [1250, 1250, 600, 30]],
   silence: [[0, 0, 0, 500]],
 };
 

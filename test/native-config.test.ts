@@ -1,0 +1,73 @@
+import { existsSync } from "node:fs";
+
+import { beforeAll, describe, expect, test } from "vitest";
+
+import { permissions } from "@/i18n/en/permissions";
+
+import { expo } from "./expo-cli";
+
+let infoPlist: Record<string, unknown>;
+let declared: Record<string, string>[];
+let config: string;
+
+const nameOf = (entry: Record<string, string>) => entry["android:name"].replace("android.permission.", "");
+
+beforeAll(async () => {
+  config = await expo("config", "--type", "introspect", "--json");
+  const { ios, android } = JSON.parse(config)._internal.modResults;
+  infoPlist = ios.infoPlist;
+  declared = android.manifest.manifest["uses-permission"].map((entry: { $: object }) => entry.$);
+}, 120_000);
+
+describe("the Android manifest", () => {
+  test("asks for what locked alerts need, and for nothing else", () => {
+    const asked = declared.filter((entry) => !entry["tools:node"] && !entry["android:maxSdkVersion"]);
+    expect(asked.map(nameOf).sort()).toEqual([
+      "ACCESS_BACKGROUND_LOCATION",
+      "ACCESS_COARSE_LOCATION",
+      "ACCESS_FINE_LOCATION",
+      "FOREGROUND_SERVICE",
+      "FOREGROUND_SERVICE_LOCATION",
+      "FOREGROUND_SERVICE_MEDIA_PLAYBACK",
+      "INTERNET",
+      "MODIFY_AUDIO_SETTINGS",
+      "RECEIVE_BOOT_COMPLETED",
+      "RECORD_AUDIO",
+      "REQUEST_IGNORE_BATTERY_OPTIMIZATIONS",
+      "VIBRATE",
+    ]);
+  });
+
+  test("removes what libraries would add", () => {
+    const removed = declared.filter((entry) => entry["tools:node"] === "remove");
+    expect(removed.map(nameOf).sort()).toEqual(["READ_EXTERNAL_STORAGE", "SYSTEM_ALERT_WINDOW"]);
+  });
+
+  test("keeps storage only up to Android 9, whose camera needs it", () => {
+    const storage = declared.filter((entry) => nameOf(entry) === "WRITE_EXTERNAL_STORAGE");
+    expect(storage).toMatchObject([{ "android:maxSdkVersion": "28", "tools:replace": "android:maxSdkVersion" }]);
+  });
+});
+
+describe("Info.plist", () => {
+  test("lets location and audio run with the phone locked", () => {
+    expect(infoPlist.UIBackgroundModes).toEqual(expect.arrayContaining(["location", "audio"]));
+  });
+
+  test("explains each permission in the app's own words", () => {
+    expect(infoPlist).toMatchObject({
+      NSLocationWhenInUseUsageDescription: permissions.location,
+      NSLocationAlwaysAndWhenInUseUsageDescription: permissions.backgroundLocation,
+      NSCameraUsageDescription: permissions.camera,
+      NSPhotoLibraryUsageDescription: permissions.photos,
+      NSMicrophoneUsageDescription: permissions.microphone,
+    });
+    expect(JSON.stringify(infoPlist)).not.toContain("Allow $(PRODUCT_NAME)");
+  });
+});
+
+test("the icons and the splash that the config names exist", () => {
+  const images = new Set(config.match(/\.\/assets\/images\/[\w-]+\.png/g));
+  expect(images.size).toBe(4);
+  expect([...images].filter((image) => !existsSync(image))).toEqual([]);
+});
