@@ -49,6 +49,8 @@ export async function openApp({ path = "/", position, night = false }: AppOption
       return route.abort();
     },
   );
+  // A dev server's live reload would restart the app in mid-test.
+  await context.routeWebSocket(/\/(hot|message)$/, () => undefined);
 
   const page = await context.newPage();
   page.on("pageerror", (error) => faults.push(`Page error: ${error.stack ?? error.message}`));

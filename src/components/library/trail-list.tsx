@@ -16,6 +16,8 @@ export function TrailList({ kind }: { kind: Trail["kind"] }): ReactElement {
   return (
     <>
       <FlashList
+        // A new trail starts the list afresh, at the top where it is.
+        key={trails[0]?.id}
         {...useShelfList(kind)}
         data={trails}
         keyExtractor={(trail) => trail.id}

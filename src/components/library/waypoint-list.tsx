@@ -47,6 +47,8 @@ export function WaypointList(): ReactElement {
   return (
     <>
       <FlashList
+        // A new file starts the list afresh, at the top where it is.
+        key={waypoints.at(-1)?.sourceFile?.id}
         {...useShelfList("waypoint")}
         data={items}
         keyExtractor={(item) => ("file" in item ? `file ${item.file?.id}` : item.id)}

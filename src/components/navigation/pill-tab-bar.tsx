@@ -8,8 +8,6 @@ import { Frost } from "@/components/ui/frost";
 import { usePalette } from "@/hooks/use-palette";
 import { FLOATING_SHADOW, TAB_BAR } from "@/theme/metrics";
 
-const WIDEST_TAB = 120;
-
 export function PillTabBar({ state, descriptors, navigation, insets }: BottomTabBarProps): ReactElement {
   const palette = usePalette();
   const [rowWidth, setRowWidth] = useState(0);
@@ -26,8 +24,8 @@ export function PillTabBar({ state, descriptors, navigation, insets }: BottomTab
       style={{ bottom: insets.bottom + TAB_BAR.margin }}
     >
       <View
-        className="w-full overflow-hidden rounded-full border border-hairline p-[3px]"
-        style={[FLOATING_SHADOW, { height: TAB_BAR.height, maxWidth: WIDEST_TAB * state.routes.length }]}
+        className="w-full max-w-md overflow-hidden rounded-full border border-hairline p-[3px]"
+        style={[FLOATING_SHADOW, { height: TAB_BAR.height }]}
       >
         <Frost />
         <View

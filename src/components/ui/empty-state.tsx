@@ -17,7 +17,7 @@ interface EmptyStateProps extends PropsWithChildren {
 export function EmptyState({ icon, title, body, children }: EmptyStateProps): ReactElement {
   const palette = usePalette();
   return (
-    <View className="items-center gap-2 px-4 py-6">
+    <View className="items-center gap-2 p-6">
       <View className="mb-2 rounded-full border border-dashed border-gold-deep/60 p-3">
         <View className="h-20 w-20 items-center justify-center rounded-full bg-gold/20">
           <Icon name={icon} size={38} color={palette.accent} />

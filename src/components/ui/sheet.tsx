@@ -48,9 +48,9 @@ export function Sheet({ visible, title, subtitle, onClose, footer, children }: S
               <RoundButton icon="close" label={t("common.close")} onPress={onClose} />
             </View>
             <ScrollView keyboardShouldPersistTaps="handled">
-              <View className="gap-3 px-4">{children}</View>
+              <View className={`gap-3 px-4 ${footer ? "pb-3" : ""}`}>{children}</View>
             </ScrollView>
-            {footer && <View className="gap-2 px-4 pt-3">{footer}</View>}
+            {footer && <View className="gap-2 border-t border-hairline px-4 pt-3">{footer}</View>}
           </View>
         </RiseIn>
       </KeyboardAvoidingView>

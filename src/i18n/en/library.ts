@@ -15,7 +15,7 @@ export const library = {
   },
   empty: {
     title: "Bring a track to ride",
-    body: "Import GPX files to follow them and hear their hazards. Or try it out on a made-up trail.",
+    body: "Import a GPX file to follow it and hear its hazards, or try a made-up trail.",
     sample: "Add the sample trail",
     track: { title: "No tracks yet", body: "Import a GPX file, or record a ride on the map." },
     route: { title: "No routes yet", body: "Planned routes from the GPX files that you import appear here." },

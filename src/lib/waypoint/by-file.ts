@@ -6,7 +6,7 @@ export interface FileWaypoints {
   waypoints: Waypoint[];
 }
 
-/** The rider's own come first. The rest keep their order. */
+/** The rider's own come first, then the newest file. `waypoints` is oldest first. */
 export function waypointsByFile(waypoints: readonly Waypoint[]): FileWaypoints[] {
   const groups = new Map<string | undefined, FileWaypoints>([[undefined, { file: null, waypoints: [] }]]);
   for (const waypoint of waypoints) {
@@ -15,5 +15,6 @@ export function waypointsByFile(waypoints: readonly Waypoint[]): FileWaypoints[]
     if (group) group.waypoints.push(waypoint);
     else groups.set(file?.id, { file, waypoints: [waypoint] });
   }
-  return [...groups.values()].filter((group) => group.waypoints.length > 0);
+  const [own, ...files] = groups.values();
+  return [own, ...files.reverse()].filter((group) => group.waypoints.length > 0);
 }
