@@ -1,8 +1,8 @@
 import { checkPointCount } from "./limits";
 
 const BATCH_CHARACTERS = 32_000;
-/** A stretch this long with no point in it is cut at any tag. */
-const LONGEST_STRETCH = 256_000;
+const STRETCH_CHARACTERS = 256_000;
+const CROWD_OF_TAGS = 2000;
 
 const PREFIX = "(?:[\\w.-]+:)?";
 /** Opens a comment or CDATA, or else captures the name of a tag that a batch may start at. */
@@ -13,6 +13,21 @@ export interface BatchPlan {
   /** Where each batch starts, then where the last one ends. Empty when the text is not GPX. */
   cuts: number[];
   cutOff: boolean;
+}
+
+/**
+ * Cuts up a long run with no point in it, but only where it is crowded with tags. Few tags are quick to parse, and may
+ * be a description with a picture in it, which must stay whole.
+ */
+function cutsInStretch(text: string, from: number, to: number): number[] {
+  const cuts: number[] = [];
+  for (let end = from + STRETCH_CHARACTERS; end < to; end += STRETCH_CHARACTERS) {
+    const stretch = text.slice(end - STRETCH_CHARACTERS, end);
+    if (stretch.split("<", CROWD_OF_TAGS).length < CROWD_OF_TAGS) continue;
+    const firstOpening = stretch.search(/<\w/);
+    if (firstOpening >= 0) cuts.push(end - STRETCH_CHARACTERS + firstOpening);
+  }
+  return cuts;
 }
 
 /**
@@ -32,11 +47,7 @@ export async function planBatches(text: string, pause: () => Promise<void>): Pro
     const at = found.index;
     const name = found[1]?.toLowerCase();
     if (cuts.length === 0 && name === "gpx") cuts.push(at);
-    while (at - cuts[cuts.length - 1] > LONGEST_STRETCH) {
-      const tagAt = text.indexOf("<", Math.max(plainFrom, cuts[cuts.length - 1] + LONGEST_STRETCH));
-      if (tagAt >= at) break;
-      cuts.push(tagAt);
-    }
+    else if (cuts.length > 0 && at - plainFrom > STRETCH_CHARACTERS) cuts.push(...cutsInStretch(text, plainFrom, at));
 
     if (name || found[2]) {
       closed = !name;

@@ -1,4 +1,4 @@
-import fc from "fast-check";
+import * as fc from "fast-check";
 import { describe, expect, it } from "vitest";
 
 import { GpxError } from "./gpx-error";
@@ -131,6 +131,15 @@ describe("a file as people save it", () => {
       expect(countsOf(content)).toEqual([text.slice(0, end).split("</trkpt>").length - 1]);
       expect(content.warnings).toEqual([expect.stringContaining("cut off")]);
     }
+  });
+
+  it.each([
+    ["raw HTML", (html) => html],
+    ["CDATA", (html) => `<![CDATA[${html}]]>`],
+  ])("reads a description that holds a photo as %s", async (_, wrap) => {
+    const html = `<p>Ford</p><img src="data:image/jpeg;base64,${"A".repeat(900_000)}"><br>Deep`;
+    const { waypoints } = await read(gpx(`<wpt lat="1" lon="2"><desc>${wrap(html)}</desc></wpt>`));
+    expect(waypoints[0].description).toBe("Ford\nDeep");
   });
 
   it("reads a waypoint whose picture is longer than any batch", async () => {
