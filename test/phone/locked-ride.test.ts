@@ -1,0 +1,181 @@
+import { phone } from "./support/phone";
+import { drive, north, startHeadless, startOnScreen } from "./support/ride";
+
+const { device, isAndroid } = phone;
+const WASHOUT = "Washout. Dry creek. 200 metres.";
+
+async function withWashout(fields = {}) {
+  const app = await startOnScreen();
+  await app.saveWaypoint(app.newWaypoint({ ...north(10), name: "Dry creek", category: "washout", ...fields }));
+  await phone.settle();
+  return app;
+}
+
+function killAndRelaunch() {
+  phone.killApp();
+  startHeadless();
+}
+
+beforeEach(() => {
+  phone.reset();
+  device.silentSwitch = true;
+});
+
+test("Acceptance check 4: Locked-screen recording", async () => {
+  const app = await startOnScreen();
+  await app.startRecording();
+  await phone.lock();
+  expect(phone.feeds).toEqual(["task"]);
+
+  const loggedBytes = () => [...device.files].find(([uri]) => uri.endsWith(".log"))![1].length;
+  for (let minute = 0; minute < 10; minute++) {
+    const before = loggedBytes();
+    await drive(600 * minute, 600 * (minute + 1), 10);
+    expect(app.useRideStore.getState().recording?.figures.points).toBe(60 * (minute + 1));
+    expect(loggedBytes()).toBeGreaterThan(before);
+  }
+
+  await phone.unlock();
+  const track = await app.saveRecording({ name: "Locked", notes: "" });
+  expect(track).toMatchObject({ pointCount: 600, segmentCount: 1 });
+  expect(track.distanceM).toBeCloseTo(5990, -1);
+  expect(phone.feeds).toEqual([]);
+});
+
+test("Acceptance check 5: Waypoint alert, from a cold headless start with timers frozen", async () => {
+  const app = await withWashout({ category: "danger" });
+  await app.startAlertsOnly();
+  killAndRelaunch();
+
+  await drive(-600, 0);
+  expect(phone.spoken).toEqual(["Danger. Dry creek. 200 metres."]);
+  expect(device.audioLog).toEqual([
+    "mode playback",
+    "activate",
+    "play danger-lead-in",
+    ...(isAndroid ? ["loop silence"] : []),
+    "speak Danger. Dry creek. 200 metres.",
+    "play silence",
+    ...(isAndroid ? ["pause silence"] : []),
+    "deactivate",
+  ]);
+
+  await drive(0, 420);
+  expect(phone.spoken).toHaveLength(1);
+  await drive(420, 0);
+  expect(phone.spoken).toEqual(["Danger. Dry creek. 200 metres.", "Danger. Dry creek. 200 metres."]);
+  expect([device.vibrations.length, device.cutOff, phone.musicDucked]).toEqual([2, [], false]);
+});
+
+test("a headless start takes its units and alert mode from storage", async () => {
+  const app = await withWashout();
+  await app.changeSettings({ units: "imperial" });
+  await app.startAlertsOnly();
+  killAndRelaunch();
+  await drive(-600, 420);
+  expect(phone.spoken).toEqual(["Washout. Dry creek. 600 feet."]);
+
+  await (await startOnScreen()).changeSettings({ alertMode: "sound" });
+  killAndRelaunch();
+  await drive(420, 0);
+  expect([phone.tones.at(-1), phone.spoken.length]).toEqual(["danger", 1]);
+});
+
+test("a kill inside the radius repeats no alert, and the recording comes back paused, said aloud once", async () => {
+  const app = await withWashout();
+  await app.startRecording();
+  await phone.lock();
+  await drive(-600, -100);
+  killAndRelaunch();
+  await drive(-100, 0);
+  killAndRelaunch();
+  await drive(0, 100);
+  expect(phone.spoken).toEqual([WASHOUT, "The app was closed. Recording is paused."]);
+
+  const { recording } = (await startOnScreen()).useRideStore.getState();
+  expect(recording).toMatchObject({ status: "paused", interruption: "killed", figures: { points: 25 } });
+});
+
+test("with speech dead, each hazard still gets its tone and the task still returns", async () => {
+  const app = await withWashout();
+  await app.saveWaypoint(app.newWaypoint({ ...north(90), category: "speedLimit" }));
+  await app.startAlertsOnly();
+  killAndRelaunch();
+  device.speech = "hangs";
+  await drive(-400, -180);
+  await phone.finishSound();
+  await drive(-180, 0);
+  expect(phone.tones).toEqual(["danger-lead-in", "speed-limit"]);
+});
+
+test("a late batch is recorded whole, and announces the delay and no hazard long passed", async () => {
+  const app = await withWashout();
+  await app.startRecording();
+  await phone.lock();
+  await drive(-600, -400);
+  await phone.deliver(Array.from({ length: 60 }, (_, i) => ({ ...north(-380 + 20 * i), speedMps: 20 })));
+  await phone.playOut();
+  expect(phone.spoken).toEqual(["Alerts are delayed. Charge the phone, or keep the screen on."]);
+  expect(app.useRideStore.getState()).toMatchObject({
+    live: { delayed: true },
+    recording: { figures: { points: 70 } },
+  });
+});
+
+test("a delivery with no position is the chance to say that GPS is lost", async () => {
+  await (await withWashout()).startAlertsOnly();
+  await phone.lock();
+  await drive(-900, -800);
+  await phone.pass(21_000);
+  await (isAndroid ? phone.deliver({ ...north(0), accuracyM: 2000 }) : phone.deliverError());
+  await phone.playOut();
+  await drive(-500, -400);
+  expect(phone.spoken).toEqual(["GPS lost", "GPS back"]);
+});
+
+test("a full disk is said aloud, and alerts carry on", async () => {
+  const app = await withWashout();
+  await app.startRecording();
+  await phone.lock();
+  device.diskFull = true;
+  await drive(-600, 0);
+  expect(phone.spoken).toEqual(["The ride can't be saved. Free some space on the phone.", WASHOUT]);
+  device.diskFull = false;
+  expect((await app.saveRecording({ name: "Whole", notes: "" })).pointCount).toBe(30);
+});
+
+describe("with no ride started", () => {
+  test("a moving rider who locks the phone is still warned, and location stops after half an hour at rest", async () => {
+    const app = await withWashout();
+    expect(phone.feeds).toEqual(["watch"]);
+    await drive(-700, -600);
+    expect([phone.feeds, app.useRideStore.getState().alertsOnly]).toEqual([["task"], "app"]);
+
+    await phone.lock();
+    await drive(-600, 500);
+    for (let i = 0; i < 31 * 6; i++) await phone.deliver({ ...north(500), at: Date.now() + 10_000 });
+    await phone.playOut();
+    expect([phone.spoken, phone.feeds]).toEqual([[WASHOUT, "Alerts off"], []]);
+  });
+
+  test("a rider who stopped it and then locks the phone hears that alerts are off", async () => {
+    const app = await withWashout();
+    await drive(-900, -800);
+    await app.stopAlertsOnly();
+    await drive(-800, -700);
+    expect(phone.feeds).toEqual(["watch"]);
+    await phone.lock();
+    await phone.playOut();
+    expect([phone.spoken, phone.feeds]).toEqual([["Alerts off"], []]);
+  });
+
+  test("location runs only while the map is watched, when nothing is armed", async () => {
+    const app = await startOnScreen();
+    expect(phone.feeds).toEqual([]);
+    await app.setMapWatched(true);
+    await drive(0, 100);
+    expect(phone.feeds).toEqual(["watch"]);
+    await phone.lock();
+    expect([phone.feeds, phone.spoken]).toEqual([[], []]);
+  });
+});
