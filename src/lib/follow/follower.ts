@@ -4,9 +4,10 @@ import { metresBetween } from "@/lib/geo/sphere";
 import type { Fix } from "@/types/geo";
 import type { FollowProgress } from "@/types/ride";
 
-import { type Approach, approachesTo, type Course, placeAt } from "./course";
+import { approachesTo, type Course, placeAt } from "./course";
 import { guessSchema, nextGuesses, type Travel } from "./guesses";
 import { spotOf } from "./legs";
+import { hasSetOff, keepToOwnEnd } from "./loop-ends";
 import { nearestOn } from "./nearest";
 
 export const followStateSchema = z.object({
@@ -29,8 +30,6 @@ const APPROACHES_EACH_WAY = 4;
 const LEAST_MOVE_M = 8;
 /** Below this a phone's heading is noise. */
 const HEADING_SPEED_MPS = 1.5;
-/** Someone this near the end of a loop, who has ridden none of it, is about to start. */
-const TRAILHEAD_M = 150;
 
 function travelSince({ anchor }: FollowState, fix: Fix): Travel {
   const leastM = anchor ? metresBetween(anchor, fix) : 0;
@@ -41,14 +40,6 @@ function travelSince({ anchor }: FollowState, fix: Fix): Travel {
     headingDeg: (fix.speedMps ?? 0) >= HEADING_SPEED_MPS ? fix.headingDeg : null,
     accuracyM: fix.accuracyM,
   };
-}
-
-/** Drops the places at the end of a loop for a rider who is waiting to start it. */
-function beforeJoining(approaches: Approach[], fix: Fix, offTrackM: number, course: Course): Approach[] {
-  if (metresBetween(fix, placeAt(course, 0)) > offTrackM + TRAILHEAD_M) return approaches;
-  const closesLoop = metresBetween(placeAt(course, 0), placeAt(course, course.lengthM)) < course.lengthM / 2;
-  const lastStretchM = Math.max(course.lengthM / 2, course.lengthM - TRAILHEAD_M);
-  return closesLoop ? approaches.filter(({ alongM }) => alongM < lastStretchM) : approaches;
 }
 
 /** Where the rider is on the course. `progress` is null for a fix too poor to tell. */
@@ -69,7 +60,7 @@ export function stepFollow(
 
   const { anchor } = state;
   const travel = travelSince(state, fix);
-  const approaches = anchor ? around : beforeJoining(around, fix, nearest.awayM, course);
+  const approaches = keepToOwnEnd(around, lastM, fix, nearest.awayM, course);
   const guesses = nextGuesses(state.guesses, approaches, travel, course);
   const { alongM: doneM, backwards } = guesses[0] ?? { alongM: lastM, backwards: false };
   const progress = {
@@ -86,10 +77,9 @@ export function stepFollow(
   return { state: { guesses, anchor: { lat: fix.lat, lon: fix.lon, at: fix.at, speedMps } }, progress };
 }
 
-/** The same place on the same leg, for the course built the other way round. */
-export function reverseFollow({ guesses, anchor }: FollowState, lengthM: number): FollowState {
-  return {
-    anchor,
-    guesses: guesses.slice(0, 1).map(({ alongM }) => ({ alongM: lengthM - alongM, backwards: false, cost: 0 })),
-  };
+/** The same place on the same leg, for the course built the other way round. The rider may face either way. */
+export function reverseFollow({ guesses: [best], anchor }: FollowState, lengthM: number): FollowState {
+  // Reversing a loop at its trailhead starts it the other way, and does not finish it.
+  if (!best || !hasSetOff(best.alongM)) return START_FOLLOWING;
+  return { anchor, guesses: [false, true].map((backwards) => ({ alongM: lengthM - best.alongM, backwards, cost: 0 })) };
 }

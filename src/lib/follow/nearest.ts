@@ -1,3 +1,5 @@
+import FlatQueue from "flatqueue";
+
 import { buildLegTree, LEGS_PER_LEAF, type LegTree, squaredToBox } from "./leg-tree";
 import { alongLegM, type Legs, overGroundM, shareOnLeg, type Spot, squaredToLeg } from "./legs";
 
@@ -9,7 +11,13 @@ export interface Pass {
 
 /** A box is opened only if it could beat the best so far by this much. */
 const SLACK_M = 0.25;
-const SLACK_SHARE = 0.001;
+const SLACK_SHARE = 0.0025;
+/**
+ * Where laps pile up, hundreds of legs are about equally near. After this many leaves the slack widens with each one,
+ * which bounds the work. On a thousand logged laps the answer is then up to a few metres long.
+ */
+const EXACT_LEAVES = 6;
+const WIDENING = 0.5;
 
 const GRID_CELLS = 2 ** 16;
 const MOST_LEGS = 2 ** 21;
@@ -40,27 +48,34 @@ export function treeByPlace(legs: Legs, inOrder: LegTree): LegTree {
   return buildLegTree(legs, new Uint32Array(keys.sort().map((key) => key % MOST_LEGS)));
 }
 
-/** The nearest place of all, however far. */
+/** The nearest place of all, however far. Boxes are opened nearest first. */
 export function nearestOn(legs: Legs, { order, firstLeaf, boxes }: LegTree, spot: Spot): Pass {
-  let [best2, worth2, bestLeg] = [Infinity, Infinity, 0];
-  const open = (node: number): void => {
+  const waiting = new FlatQueue<number>();
+  let [best2, worth2, bestLeg, leaves] = [Infinity, Infinity, 0, 0];
+  for (let node = 1; ;) {
     if (node < firstLeaf) {
       const left2 = squaredToBox(boxes, 2 * node, spot);
       const right2 = squaredToBox(boxes, 2 * node + 1, spot);
-      if (left2 <= right2 && left2 < worth2) open(2 * node);
-      if (right2 < worth2) open(2 * node + 1);
-      if (left2 > right2 && left2 < worth2) open(2 * node);
-      return;
+      const near2 = left2 <= right2 ? left2 : right2;
+      const far2 = left2 <= right2 ? right2 : left2;
+      node = left2 <= right2 ? 2 * node : 2 * node + 1;
+      if (far2 < worth2) waiting.push(node ^ 1, far2);
+      if (near2 < worth2 && near2 <= (waiting.peekValue() ?? Infinity)) continue;
+      if (near2 < worth2) waiting.push(node, near2);
+    } else {
+      const first = (node - firstLeaf) * LEGS_PER_LEAF;
+      for (let i = first; i < first + LEGS_PER_LEAF && i < order.length; i++) {
+        const away2 = squaredToLeg(legs, order[i], shareOnLeg(legs, order[i], spot), spot);
+        if (away2 >= best2) continue;
+        best2 = away2;
+        bestLeg = order[i];
+      }
+      const bestM = Math.sqrt(best2);
+      const slackM = (SLACK_M + SLACK_SHARE * bestM) * (1 + WIDENING * Math.max(0, ++leaves - EXACT_LEAVES));
+      worth2 = Math.max(0, bestM - slackM) ** 2;
     }
-    const first = (node - firstLeaf) * LEGS_PER_LEAF;
-    for (let i = first; i < first + LEGS_PER_LEAF && i < order.length; i++) {
-      const away2 = squaredToLeg(legs, order[i], shareOnLeg(legs, order[i], spot), spot);
-      if (away2 >= best2) continue;
-      best2 = away2;
-      bestLeg = order[i];
-      worth2 = Math.max(0, Math.sqrt(best2) * (1 - SLACK_SHARE) - SLACK_M) ** 2;
-    }
-  };
-  open(1);
+    if (!((waiting.peekValue() ?? Infinity) < worth2)) break;
+    node = waiting.pop()!;
+  }
   return { alongM: alongLegM(legs, bestLeg, shareOnLeg(legs, bestLeg, spot)), awayM: overGroundM(Math.sqrt(best2)) };
 }

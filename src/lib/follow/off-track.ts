@@ -16,10 +16,11 @@ export const ON_TRACK: OffTrackState = { alerted: false, heldMs: 0, heldAt: null
 
 const LEAVE_MS = 10_000;
 const RETURN_MS = 2000;
-/** The most that one fix can vouch for, so that a dropout is not time spent off the track. */
+/** The most time that one fix can vouch for. After a dropout it vouches only for its own second. */
 const LONGEST_STEP_MS = 5000;
+const DROPOUT_MS = 15_000;
 /** Back means well inside the threshold, so that riding along its edge does not chatter. */
-const RETURN_SHARE = 0.6;
+const RETURN_SHARE = 0.7;
 const GOOD_ACCURACY_M = 15;
 
 /** Says once that the rider has been beyond the threshold for 10 s of fixes, and once that they are back. */
@@ -38,7 +39,8 @@ export function stepOffTrack(
   const disagrees = alerted ? offTrackM <= RETURN_SHARE * thresholdM : offTrackM > thresholdM;
   if (!disagrees) return { state: state.heldAt === null ? state : { ...ON_TRACK, alerted }, event: null };
 
-  const heldMs = state.heldMs + Math.min(LONGEST_STEP_MS, fix.at - (state.heldAt ?? fix.at));
+  const stepMs = fix.at - (state.heldAt ?? fix.at);
+  const heldMs = state.heldMs + (stepMs > DROPOUT_MS ? 1000 : Math.min(LONGEST_STEP_MS, stepMs));
   if (heldMs < (alerted ? RETURN_MS : LEAVE_MS)) return { state: { alerted, heldMs, heldAt: fix.at }, event: null };
   return { state: { ...ON_TRACK, alerted: !alerted }, event: alerted ? "returned" : "left" };
 }

@@ -25,17 +25,23 @@ const DROPOUT_SEC = 10;
 /** Drift, in multiples of the accuracy: how fast it grows at first, and where it levels off. */
 const DRIFT_PER_ROOT_SEC = 1.2;
 const WIDEST_DRIFT = 4;
+/** Phones claim better than this, and drift all the same. */
+const BEST_ACCURACY_M = 5;
 
-export function startMotion(fix: Fix): Motion {
-  const speedMps = fix.speedMps ?? 0;
-  return { kept: fix, seen: fix, rolledM: 0, unsureSec: 0, speedMps: speedMps > MOVING_MPS ? speedMps : 0 };
+/** A speed of 1 km/h or less is standing. */
+export function movingSpeedMps(speedMps: number | null): number {
+  return speedMps !== null && speedMps > MOVING_MPS ? speedMps : 0;
+}
+
+export function startMotion(fix: Fix, speedMps = fix.speedMps): Motion {
+  return { kept: fix, seen: fix, rolledM: 0, unsureSec: 0, speedMps: movingSpeedMps(speedMps) };
 }
 
 /** The furthest that a standing phone's position may have wandered since `kept`. */
 function driftM(kept: Fix, fix: Fix): number {
   const saysStill = fix.speedMps !== null && fix.speedMps <= MOVING_MPS;
-  const growth = saysStill ? Infinity : DRIFT_PER_ROOT_SEC * Math.sqrt((fix.at - kept.at) / 1000);
-  return Math.max(STEP_M, Math.max(kept.accuracyM, fix.accuracyM) * Math.min(WIDEST_DRIFT, growth));
+  const growth = saysStill ? Infinity : DRIFT_PER_ROOT_SEC * Math.sqrt(Math.max(1, (fix.at - kept.at) / 1000));
+  return Math.max(BEST_ACCURACY_M, kept.accuracyM, fix.accuracyM) * Math.min(WIDEST_DRIFT, growth);
 }
 
 /** How much of `seconds` it took to cover `metres`, given the pace at the end: the rest was spent standing. */
@@ -51,9 +57,10 @@ export function stepMotion(motion: Motion, fix: Fix): { motion: Motion; keep: bo
   const stepSec = (fix.at - seen.at) / 1000;
   const reportedMps = stepSec > DROPOUT_SEC ? null : fix.speedMps;
   const rolling = reportedMps !== null && reportedMps > MOVING_MPS;
-  const rolledM = rolling ? motion.rolledM + reportedMps * stepSec : reportedMps === null ? motion.rolledM : 0;
+  const rolledM = motion.rolledM + (rolling ? reportedMps * stepSec : 0);
   const unsureSec = motion.unsureSec + (reportedMps === null ? stepSec : 0);
-  const rolledSec = rolling ? stepSec : 0;
+  // A lone reading just over 1 km/h is the noise of a standing phone.
+  const rolledSec = rolling && (motion.speedMps > 0 || reportedMps > WALKING_MPS) ? stepSec : 0;
 
   const apartM = metresBetween(kept, fix);
   const wanderM = driftM(kept, fix);
@@ -64,7 +71,7 @@ export function stepMotion(motion: Motion, fix: Fix): { motion: Motion; keep: bo
     const movingSec = unsureSec > 0 ? secondsMoving(unsureM, unsureSec, paceMps) : 0;
     const speedMps = fix.speedMps ?? (movingSec > 0 ? unsureM / movingSec : motion.speedMps);
     return {
-      motion: { ...startMotion({ ...fix, speedMps }), kept: fix, seen: fix },
+      motion: startMotion(fix, speedMps),
       keep: true,
       movingSec: rolledSec + movingSec,
     };
@@ -79,6 +86,10 @@ export function stepMotion(motion: Motion, fix: Fix): { motion: Motion; keep: bo
 
   // With no speed given, the last one stands until the next point is overdue.
   const overdue = motion.speedMps * sinceKeptSec > 2 * wanderM;
-  const speedMps = fix.speedMps === null ? (overdue ? 0 : motion.speedMps) : startMotion(fix).speedMps;
-  return { motion: { kept, seen: fix, rolledM, unsureSec, speedMps }, keep: false, movingSec: rolledSec };
+  const speedMps = fix.speedMps === null ? (overdue ? 0 : motion.speedMps) : movingSpeedMps(fix.speedMps);
+  return {
+    motion: { kept, seen: fix, rolledM: speedMps > 0 ? rolledM : 0, unsureSec, speedMps },
+    keep: false,
+    movingSec: rolledSec,
+  };
 }

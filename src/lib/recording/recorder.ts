@@ -3,12 +3,12 @@ import { metresBetween } from "@/lib/geo/sphere";
 import type { Fix, LatLon } from "@/types/geo";
 import type { RecordingFigures } from "@/types/ride";
 
-import { type Motion, startMotion, stepMotion } from "./motion";
+import { type Motion, movingSpeedMps, startMotion, stepMotion } from "./motion";
 
 /** The figures that cannot be worked out from the points. */
-export type Gauges = Pick<RecordingFigures, "elapsedSec" | "movingSec" | "maxSpeedMps" | "altM">;
+type Gauges = Pick<RecordingFigures, "elapsedSec" | "movingSec" | "maxSpeedMps" | "altM">;
 
-export interface TrackPoint extends Omit<Fix, "headingDeg"> {
+interface TrackPoint extends Omit<Fix, "headingDeg"> {
   /** Counts from 1. Each point names its own, so that a lost "break" cannot join two segments. */
   segment: number;
 }
@@ -96,7 +96,7 @@ export function stepRecorder(before: Recorder, fix: Fix): RecorderStep {
   const clockAt = fix.at;
   const elapsedSec = before.figures.elapsedSec + (clockAt - (before.clockAt ?? clockAt)) / 1000;
   if (fix.accuracyM > POOREST_ACCURACY_M) {
-    const speedMps = startMotion(fix).speedMps;
+    const speedMps = movingSpeedMps(fix.speedMps);
     return mark({ ...before, clockAt, figures: { ...before.figures, elapsedSec, speedMps } }, "tick");
   }
 
