@@ -34,6 +34,18 @@ describe("lines", () => {
     expect(warnings).toEqual([]);
   });
 
+  it.each([
+    "",
+    "<sat>7</sat>",
+    "<fix/>",
+    '<link href="a"><text>b</text></link>',
+    "<extensions><ele>9</ele></extensions>",
+  ])("reads a point's own values beside %j", async (other) => {
+    const [{ line }] = (await read(gpx(track(point(1, `<ele> 5 </ele>${other}<time>2024-03-14T00:00:00Z</time>`)))))
+      .lines;
+    expect([line.altM[0], line.timeMs[0]]).toEqual([5, Date.UTC(2024, 2, 14)]);
+  });
+
   it("names an unnamed track after its file, and never after one of its points", async () => {
     const { lines } = await read(
       gpx(`<metadata><name>Export</name></metadata>${track(point(1, "<name>Turn</name>"))}<rte/>`),

@@ -1,9 +1,4 @@
-import { XMLParser } from "fast-xml-parser";
-
-import { translator } from "@/i18n/translator";
-
-import { GpxError } from "./gpx-error";
-import { MAX_DEPTH } from "./limits";
+import { ATTRIBUTES, type ParsedNode, parseXml, TEXT, trackPointContent } from "./parse-xml";
 
 export interface XmlElement {
   /** Without its prefix, in lower case. */
@@ -19,39 +14,9 @@ export interface XmlElement {
 }
 
 type Attributes = Record<string, string>;
-/** One key is the tag, or TEXT, and another may be ATTRIBUTES. */
-type ParsedNode = Record<string, unknown>;
 
-const TEXT = "#text";
-const ATTRIBUTES = ":@";
 const NO_ATTRIBUTES: Attributes = {};
 const END_MARK = "end-of-batch";
-const BARE_LESS_THAN = /<(?![A-Za-z_/!?])/g;
-
-const parser = new XMLParser({
-  preserveOrder: true,
-  ignoreAttributes: false,
-  attributeNamePrefix: "",
-  ignorePiTags: true,
-  parseTagValue: false,
-  processEntities: false,
-  jPath: false,
-  maxNestedTags: MAX_DEPTH - 1,
-  // These may hold HTML that is not well-formed XML.
-  stopNodes: ["..name", "..desc", "..cmt"],
-});
-
-function parse(xml: string): ParsedNode[] {
-  try {
-    return parser.parse(xml);
-  } catch (error) {
-    if (error instanceof Error && error.message.includes("nested tags")) {
-      throw new GpxError(translator.t("importing.refused.tooDeep", { limit: MAX_DEPTH }));
-    }
-    // A name such as "Go < 30", typed into the file by hand.
-    return parser.parse(xml.replace(BARE_LESS_THAN, "&lt;"));
-  }
-}
 
 function tagOf(node: ParsedNode): string {
   for (const key in node) if (key !== ATTRIBUTES) return key;
@@ -72,7 +37,7 @@ export class XmlBatchReader {
   private readonly tagParts = new Map<string, { prefix: string; name: string }>();
 
   read(batch: string): XmlElement[] {
-    const nodes = parse(`${this.open.map((tag) => `<${tag}>`).join("")}${batch}<${END_MARK}/>`);
+    const nodes = parseXml(`${this.open.map((tag) => `<${tag}>`).join("")}${batch}<${END_MARK}/>`);
     const { children } = this.element("", nodes, NO_ATTRIBUTES, "");
     for (let depth = 0, element = children[0]; depth < this.open.length; depth++, element = element.children[0]) {
       element.resumed = true;
@@ -96,7 +61,10 @@ export class XmlBatchReader {
       } else {
         const childTag = tagOf(node);
         const childAttributes = (node[ATTRIBUTES] as Attributes | undefined) ?? NO_ATTRIBUTES;
-        children.push(this.element(childTag, node[childTag] as ParsedNode[], childAttributes, ownDefault));
+        const inner = node[childTag] as ParsedNode[];
+        children.push(
+          this.element(childTag, childTag === "trkpt" ? trackPointContent(inner) : inner, childAttributes, ownDefault),
+        );
       }
     }
     return { name, namespace, attributes, text, children, resumed: false };
