@@ -52,5 +52,5 @@ function project(platform) {
   };
 }
 
-// The first run of a test compiles what it loads, which takes far longer than the test.
-module.exports = { projects: ["ios", "android"].map(project), testTimeout: 90_000 };
+// The first run of a test compiles what it loads, which takes longer than the test.
+module.exports = { projects: ["ios", "android"].map(project), testTimeout: 60_000 };

@@ -103,7 +103,7 @@ export class AudioQueue {
     const tone = this.output.tone(cue.tone, cue.speech && !this.speaker.failing ? "leadIn" : "full");
     tone.play();
     this.output.vibrate(cue.tone);
-    // Its progress also keeps deadlines running on a locked phone that has lost GPS.
+    // Its beat keeps deadlines running when there are no fixes to tick them.
     this.stopDucking ??= this.output.keepDucked(() => this.tick(this.clock()));
     await this.waits.until(tone.ended, (ms) => ms >= SOUND_WITHIN_MS);
     tone.close();

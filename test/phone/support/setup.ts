@@ -6,3 +6,14 @@ jest.mock(
   "react-native-safe-area-context",
   () => jest.requireActual("react-native-safe-area-context/jest/mock").default,
 );
+
+// Hermes has no Buffer. Seeing Node's, this package would take Expo's UTF-8-only TextDecoder for a complete one.
+jest.mock("../../../node_modules/@exodus/bytes/fallback/platform.native.js", () => {
+  const { Buffer } = globalThis;
+  Object.assign(globalThis, { Buffer: undefined });
+  try {
+    return jest.requireActual("../../../node_modules/@exodus/bytes/fallback/platform.native.js");
+  } finally {
+    Object.assign(globalThis, { Buffer });
+  }
+});
