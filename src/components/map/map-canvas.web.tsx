@@ -46,12 +46,16 @@ export function MapCanvas(props: MapCanvasProps): ReactElement {
     });
     glMap.current = map;
     map.touchZoomRotate.disableRotation();
-    map.setMissingStyleImageResolver(async (name) => {
-      if (!(name in MAP_IMAGES)) return;
-      const { data } = await map.loadImage(Asset.fromModule(MAP_IMAGES[name]).uri);
-      if (!map.hasImage(name)) map.addImage(name, data);
+    const images = Promise.all(
+      Object.entries(MAP_IMAGES).map(async ([name, asset]) => ({
+        name,
+        ...(await map.loadImage(Asset.fromModule(asset).uri)),
+      })),
+    );
+    map.on("style.load", async () => {
+      for (const { name, data } of await images) if (!map.hasImage(name)) map.addImage(name, data);
+      setStyled({ map });
     });
-    map.on("style.load", () => setStyled({ map }));
     map.on("movestart", ({ originalEvent }) => originalEvent && gestured());
     map.on("wheel", () => gestured());
     map.on("moveend", () => settled({ lat: map.getCenter().lat, lon: map.getCenter().wrap().lng }, map.getZoom()));

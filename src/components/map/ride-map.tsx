@@ -1,7 +1,7 @@
-import { useIsFocused } from "expo-router";
 import { type ReactElement, useMemo, useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
 
+import { useInView } from "@/hooks/use-in-view";
 import { useNight } from "@/hooks/use-palette";
 import { plainBaseStyle } from "@/lib/map/layers";
 import { dropPin, moveFocus, releaseCamera } from "@/store/map-store";
@@ -16,7 +16,7 @@ export function RideMap(): ReactElement {
   const { t } = useTranslation();
   const colours = MAP_COLOURS[useNight() ? "night" : "day"];
   const baseStyle = useMemo(() => plainBaseStyle(colours), [colours]);
-  const inView = useIsFocused();
+  const inView = useInView();
   const [camera, setCamera] = useState<MapCamera | null>(null);
   const [handZoom, setHandZoom] = useState(0);
   const movedByHand = useRef(false);

@@ -26,7 +26,7 @@ export function Banner({ look, icon, title, body, children }: BannerProps): Reac
     <View className={`min-h-11 flex-row items-center gap-2 rounded-2xl border py-1.5 pl-3 pr-1.5 ${box}`}>
       <Icon name={icon} size={24} color={FIXED_COLORS[tone]} />
       <View className="flex-1">
-        <AppText variant="strong" tone={tone}>
+        <AppText variant={body ? "strong" : "heading"} tone={tone}>
           {title}
         </AppText>
         {body && (

@@ -3,7 +3,6 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
 import { AppText } from "@/components/ui/app-text";
-import { MapChip } from "@/components/ui/map-chip";
 import { ThinProgress } from "@/components/ui/thin-progress";
 import { attempt } from "@/hooks/attempt";
 import { useUnits } from "@/hooks/use-units";
@@ -14,6 +13,7 @@ import { shownRide, useRideStore } from "@/store/ride-store";
 import { reverseTrail, stopFollowing } from "@/tasks/ride-control";
 
 import { Figure, UNKNOWN_FIGURE } from "./figure";
+import { FigurePanel } from "./figure-panel";
 import { type Foldable, FoldRow } from "./fold-row";
 import { PanelButton } from "./panel-button";
 import { PreviewControls } from "./preview-controls";
@@ -40,7 +40,7 @@ function FollowFigures(): ReactElement {
 function FollowControls(): ReactElement {
   const { t } = useTranslation();
   const followed = useRideStore((ride) => ride.live.followed);
-  const name = useLibraryStore(({ trails }) => trails.find(({ id }) => id === followed?.trailId)?.name);
+  const name = useLibraryStore(({ trails }) => trails.find(({ id }) => id === followed?.trailId)?.name ?? "");
   return (
     <>
       <AppText variant="label" tone="onDark" numberOfLines={1} className="px-2">
@@ -69,7 +69,7 @@ export function FollowPanel({ open, onToggle }: Foldable): ReactElement {
   const { t } = useTranslation();
   const previewing = useRideStore((ride) => ride.preview !== null);
   return (
-    <MapChip className="gap-1.5 p-1.5">
+    <FigurePanel>
       {previewing ? (
         <>
           <View className="flex-row px-2">
@@ -85,6 +85,6 @@ export function FollowPanel({ open, onToggle }: Foldable): ReactElement {
           {open && <FollowControls />}
         </>
       )}
-    </MapChip>
+    </FigurePanel>
   );
 }

@@ -5,7 +5,6 @@ import { View } from "react-native";
 
 import { AppText } from "@/components/ui/app-text";
 import { Icon } from "@/components/ui/icon";
-import { MapChip } from "@/components/ui/map-chip";
 import { attempt } from "@/hooks/attempt";
 import { useStartRide } from "@/hooks/use-start-ride";
 import { writeClock } from "@/lib/units/format";
@@ -15,6 +14,7 @@ import { FIXED_COLORS } from "@/theme/palette";
 import type { RecordingView } from "@/types/ride";
 
 import { FIGURE_SCALE_LIMIT } from "./figure";
+import { FigurePanel } from "./figure-panel";
 import { type Foldable, FoldRow } from "./fold-row";
 import { PanelButton } from "./panel-button";
 import { RecordingFigureRow } from "./recording-figures";
@@ -51,7 +51,7 @@ export function RecordingPanel({ open, onToggle }: Foldable): ReactElement | nul
   const { status, figures } = recording;
   return (
     <View className="pt-2">
-      <MapChip className="gap-1 p-1.5">
+      <FigurePanel>
         <View className="flex-row gap-1.5">
           <FoldRow label={t("ride.record.more")} open={open} onToggle={onToggle}>
             <View className="flex-1 pt-1.5">
@@ -76,7 +76,7 @@ export function RecordingPanel({ open, onToggle }: Foldable): ReactElement | nul
             <RecordingFigureRow names={["maxSpeed", "altitude", "ascent"]} figures={figures} />
           </View>
         )}
-      </MapChip>
+      </FigurePanel>
       <StatusTag {...recording} />
     </View>
   );

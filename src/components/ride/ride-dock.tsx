@@ -1,3 +1,4 @@
+import { router } from "expo-router";
 import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
@@ -7,6 +8,7 @@ import { Button } from "@/components/ui/button";
 import { MapChip } from "@/components/ui/map-chip";
 import { attempt } from "@/hooks/attempt";
 import { useStartRide } from "@/hooks/use-start-ride";
+import { useLibraryStore } from "@/store/library-store";
 import { liftPin, useMapStore } from "@/store/map-store";
 import { shownRide, useRideStore } from "@/store/ride-store";
 import { stopAlertsOnly } from "@/tasks/ride-control";
@@ -40,19 +42,32 @@ function StartButtons(): ReactElement {
   const { t } = useTranslation();
   const { record, alertsOnly } = useStartRide();
   const armed = useRideStore((ride) => ride.armedCount > 0);
+  const bare = useLibraryStore(({ trails, waypoints }) => trails.length + waypoints.length === 0);
   return (
-    <View className="flex-row gap-2">
-      <Button large className="grow" icon="radio-button-on" label={t("ride.record.start")} onPress={record} />
-      {armed && (
-        <Button
-          large
-          className="shrink grow"
-          kind="plain"
-          icon="notifications"
-          label={t("ride.alertsOnly.title")}
-          onPress={alertsOnly}
-        />
+    <View className="gap-2">
+      {bare && (
+        <Banner look="notice" icon="trail-sign" title={t("ride.welcome.title")} body={t("ride.welcome.body")}>
+          <PanelButton
+            icon="albums"
+            caption={t("common.tabs.library")}
+            label={t("ride.welcome.open")}
+            onPress={() => router.navigate("/library")}
+          />
+        </Banner>
       )}
+      <View className="flex-row gap-2">
+        <Button large className="grow" icon="radio-button-on" label={t("ride.record.start")} onPress={record} />
+        {armed && (
+          <Button
+            large
+            className="shrink grow"
+            kind="plain"
+            icon="notifications"
+            label={t("ride.alertsOnly.title")}
+            onPress={alertsOnly}
+          />
+        )}
+      </View>
     </View>
   );
 }

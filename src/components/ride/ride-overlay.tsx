@@ -22,14 +22,12 @@ function PreviewBanner(): ReactElement {
   const { t } = useTranslation();
   const recording = useRideStore((ride) => ride.recording !== null);
   return (
-    <View className="flex-1">
-      <Banner
-        look="gold"
-        icon="play-circle"
-        title={t("ride.preview.title")}
-        body={t(recording ? "ride.preview.bodyRecording" : "ride.preview.body")}
-      />
-    </View>
+    <Banner
+      look="gold"
+      icon="play-circle"
+      title={t("ride.preview.title")}
+      body={t(recording ? "ride.preview.bodyRecording" : "ride.preview.body")}
+    />
   );
 }
 
@@ -40,6 +38,8 @@ export function RideOverlay(): ReactElement {
   const bottom = useTabBarInset();
   const { record } = useStartRide();
   const previewing = useRideStore((ride) => ride.preview !== null);
+  // The hazard card takes the top row's place, which leaves more of the map clear.
+  const alerting = useRideStore((ride) => ride.live.hazard !== null);
   const ridingUnrecorded = useRideStore((ride) => !ride.recording && Boolean(ride.live.followed || ride.alertsOnly));
 
   useEffect(() => {
@@ -71,10 +71,12 @@ export function RideOverlay(): ReactElement {
         paddingRight: right + EDGE_DP,
       }}
     >
-      <View pointerEvents="box-none" className="flex-row items-center justify-between gap-2">
-        {previewing ? <PreviewBanner /> : <AlertsChip />}
-        <CameraButton />
-      </View>
+      {previewing && <PreviewBanner />}
+      {!previewing && !alerting && (
+        <View pointerEvents="box-none" className="flex-row">
+          <AlertsChip />
+        </View>
+      )}
       <ScrollView className="grow-0" contentContainerClassName="gap-1.5">
         <HazardCard />
         <RideBanners />
@@ -82,12 +84,15 @@ export function RideOverlay(): ReactElement {
       <View
         pointerEvents="box-none"
         onLayout={({ nativeEvent }) => setClear(nativeEvent.layout)}
-        className="min-h-14 flex-1 flex-row-reverse items-end justify-between"
+        className="min-h-14 flex-1 flex-row items-end justify-end gap-2"
       >
-        <View>{!previewing && <MarkHereButton />}</View>
         {!previewing && ridingUnrecorded && (
-          <RoundButton look="map" active icon="radio-button-on" label={t("ride.record.start")} onPress={record} />
+          <View className="mr-auto">
+            <RoundButton look="map" active icon="radio-button-on" label={t("ride.record.start")} onPress={record} />
+          </View>
         )}
+        {!previewing && <MarkHereButton />}
+        <CameraButton />
       </View>
       <View className="gap-1">
         <RideDock />

@@ -10,6 +10,11 @@ export const ride = {
     markHere: "Add a waypoint here",
     unreadable: "Couldn't draw on the map",
   },
+  welcome: {
+    title: "Nothing to follow yet",
+    body: "Import a GPX file or try the sample trail",
+    open: "Open the Library",
+  },
   pin: { add: "Add waypoint", remove: "Remove the pin" },
   follow: {
     done: "Done",

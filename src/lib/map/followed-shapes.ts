@@ -21,7 +21,7 @@ export async function writeFollowed(
 ): Promise<string | null> {
   const texts = await writePieces(line, pieces, TOLERANCE_M, breathe);
   const end = line.lat.length - 1;
-  const finish = spotAt({ lat: line.lat[end], lon: line.lon[end] }, { image: "finish" });
+  const finish = spotAt({ lat: line.lat[end], lon: line.lon[end] }, { image: "finish", piece: -1 });
   return texts && joinFeatures([...texts, JSON.stringify(finish)]);
 }
 

@@ -34,7 +34,7 @@ const ARROWED_PIECES = 2;
 const IS_POINT: ExpressionSpecification = ["==", ["geometry-type"], "Point"];
 const IS_AREA: ExpressionSpecification = ["==", ["geometry-type"], "Polygon"];
 const IS_URGENT: ExpressionSpecification = ["==", ["get", "urgent"], true];
-const PIECE: ExpressionSpecification = ["number", ["get", "piece"], -1];
+const PIECE: ExpressionSpecification = ["get", "piece"];
 
 function byZoom(far: number, near: number): ExpressionSpecification {
   return ["interpolate", ["linear"], ["zoom"], 9, far, 15, near];
