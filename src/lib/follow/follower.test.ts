@@ -32,6 +32,8 @@ function follow(course: Course, moments: Moment[], receiver: Receiver = {}, from
 
 const courseOf = (...segments: Metres[][]) => buildCourse(lineThrough(segments), false);
 const whole = (path: Metres[], speedMps = 12) => ({ segments: [path], moments: rideAlong(path, speedMps) });
+const withStops = (moments: Moment[], seconds: number[]) =>
+  moments.flatMap((moment, second) => (seconds.includes(second) ? standAt(moment, 400) : moment));
 const trail = meander(1, 301);
 const lap = circuit(1);
 const LAP_M = courseOf(lap).lengthM;
@@ -126,9 +128,14 @@ const RIDES: Record<string, { segments: Metres[][]; moments: Moment[] }> = {
       ...rideAlong(stretches[2], 10, 1000),
     ],
   },
-  "a long stop on the way back": {
+  "stops on the way out": {
     segments: [thereAndBack(trail)],
-    moments: rideAlong(thereAndBack(trail), 12).flatMap((moment, i) => (i === 300 ? standAt(moment, 900) : moment)),
+    moments: withStops(rideAlong(thereAndBack(trail), 12), [60, 150, 235]),
+  },
+  "stops on each lap": { segments: [circuit(3)], moments: withStops(rideAlong(circuit(3), 12), [50, 200, 380]) },
+  "a stop on the way back": {
+    segments: [thereAndBack(trail)],
+    moments: withStops(rideAlong(thereAndBack(trail), 12), [300]),
   },
   "laps, with a wander round the car park first and an overshoot last": {
     segments: [circuit(2)],
@@ -184,6 +191,18 @@ describe("stepFollow", () => {
       state = step.state;
       expect(Math.abs(step.progress!.doneM - fix.truth.doneM!)).toBeLessThan(30);
     }
+  });
+
+  it.each([
+    ["leg", thereAndBack(trail)],
+    ["lap", circuit(5)],
+  ])("keeps its %s when the app is closed for an hour", (_, path) => {
+    const course = courseOf(path);
+    const moments = rideAlong(path, 12);
+    const { state } = follow(course, moments.slice(0, 100));
+    const [fix] = fixesOf(standAt(moments[98], 1));
+    const { progress } = stepFollow(state, { ...fix, at: fix.at + 3_600_000 }, course);
+    expect(Math.abs(progress!.doneM - fix.truth.doneM!)).toBeLessThan(10);
   });
 
   it("keeps the outward leg over a short way back, and takes the homeward leg when the rider gives up", () => {

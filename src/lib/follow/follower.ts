@@ -13,7 +13,7 @@ import { nearestOn } from "./nearest";
 export const followStateSchema = z.object({
   /** Best first. Empty until the rider joins the course. */
   guesses: z.array(guessSchema),
-  /** Where and when the guesses were made. */
+  /** Where the guesses were made, and when the rider was last there. */
   anchor: z.object({ lat: z.number(), lon: z.number(), at: z.number(), speedMps: z.number() }).nullable(),
 });
 export type FollowState = z.infer<typeof followStateSchema>;
@@ -28,12 +28,17 @@ const SPARE_REACH_M = 25;
 const APPROACHES_EACH_WAY = 4;
 /** A shorter move may be drift, which must not pile up as evidence while the rider stands. */
 const LEAST_MOVE_M = 8;
+const SAME_STOP_M = 50;
+const LONG_SILENCE_SEC = 30;
 /** Below this a phone's heading is noise. */
 const HEADING_SPEED_MPS = 1.5;
 
 function travelSince({ anchor }: FollowState, fix: Fix): Travel {
   const leastM = anchor ? metresBetween(anchor, fix) : 0;
-  const bySpeedM = anchor ? (Math.max(anchor.speedMps, fix.speedMps ?? 0) * (fix.at - anchor.at)) / 1000 : 0;
+  const seconds = anchor ? (fix.at - anchor.at) / 1000 : 0;
+  // Found again in the same place, the rider has far more likely stood there than ridden a lap unseen.
+  const stood = leastM < SAME_STOP_M + fix.accuracyM && seconds > LONG_SILENCE_SEC;
+  const bySpeedM = stood ? 0 : Math.max(anchor?.speedMps ?? 0, fix.speedMps ?? 0) * seconds;
   return {
     leastM,
     mostM: Math.max(leastM, bySpeedM),
@@ -71,8 +76,11 @@ export function stepFollow(
     backwards,
   };
 
-  const moved = !anchor || travel.leastM >= Math.max(LEAST_MOVE_M, fix.accuracyM);
-  if (!onCourse || !moved || guesses.length === 0) return { state, progress };
+  if (!onCourse || guesses.length === 0) return { state, progress };
+  if (anchor && travel.leastM < Math.max(LEAST_MOVE_M, fix.accuracyM)) {
+    // Time spent here is no time in which to have ridden on.
+    return { state: { ...state, anchor: { ...anchor, at: fix.at } }, progress };
+  }
   const speedMps = fix.speedMps ?? (anchor ? (1000 * travel.leastM) / Math.max(1000, fix.at - anchor.at) : 0);
   return { state: { guesses, anchor: { lat: fix.lat, lon: fix.lon, at: fix.at, speedMps } }, progress };
 }

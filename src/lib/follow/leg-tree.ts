@@ -38,13 +38,14 @@ export function buildLegTree({ x, y, z, from }: Legs, order: Uint32Array): LegTr
   return { order, firstLeaf, boxes };
 }
 
-/** The squared distance from `spot` to a node's box. An empty box is infinitely far. */
+/** The squared distance from `spot` to a node's box. An empty box is infinitely far. Unrolled: a fix's hottest code. */
 export function squaredToBox(boxes: Float64Array, node: number, spot: Spot): number {
-  let sum = 0;
-  for (let axis = 0, i = 6 * node; axis < 3; axis++, i += 2) {
-    const below = boxes[i] - spot[axis];
-    const outside = below > 0 ? below : spot[axis] - boxes[i + 1];
-    if (outside > 0) sum += outside * outside;
-  }
-  return sum;
+  const i = 6 * node;
+  let x = boxes[i] - spot[0];
+  if (x < 0 && (x = spot[0] - boxes[i + 1]) < 0) x = 0;
+  let y = boxes[i + 2] - spot[1];
+  if (y < 0 && (y = spot[1] - boxes[i + 3]) < 0) y = 0;
+  let z = boxes[i + 4] - spot[2];
+  if (z < 0 && (z = spot[2] - boxes[i + 5]) < 0) z = 0;
+  return x * x + y * y + z * z;
 }

@@ -11,12 +11,12 @@ export interface Pass {
 
 /** A box is opened only if it could beat the best so far by this much. */
 const SLACK_M = 0.25;
-const SLACK_SHARE = 0.0025;
+const SLACK_SHARE = 0.002;
 /**
- * Where laps pile up, hundreds of legs are about equally near. After this many leaves the slack widens with each one,
+ * Where laps pile up, hundreds of legs are about equally near. After this many dives the slack widens with each one,
  * which bounds the work. On a thousand logged laps the answer is then up to a few metres long.
  */
-const EXACT_LEAVES = 6;
+const EXACT_DIVES = 6;
 const WIDENING = 0.5;
 
 const GRID_CELLS = 2 ** 16;
@@ -48,10 +48,10 @@ export function treeByPlace(legs: Legs, inOrder: LegTree): LegTree {
   return buildLegTree(legs, new Uint32Array(keys.sort().map((key) => key % MOST_LEGS)));
 }
 
-/** The nearest place of all, however far. Boxes are opened nearest first. */
+/** The nearest place of all, however far. It dives to a leaf from the nearest box not yet opened, until none is worth it. */
 export function nearestOn(legs: Legs, { order, firstLeaf, boxes }: LegTree, spot: Spot): Pass {
   const waiting = new FlatQueue<number>();
-  let [best2, worth2, bestLeg, leaves] = [Infinity, Infinity, 0, 0];
+  let [best2, worth2, bestLeg, dives] = [Infinity, Infinity, 0, 0];
   for (let node = 1; ;) {
     if (node < firstLeaf) {
       const left2 = squaredToBox(boxes, 2 * node, spot);
@@ -60,8 +60,7 @@ export function nearestOn(legs: Legs, { order, firstLeaf, boxes }: LegTree, spot
       const far2 = left2 <= right2 ? right2 : left2;
       node = left2 <= right2 ? 2 * node : 2 * node + 1;
       if (far2 < worth2) waiting.push(node ^ 1, far2);
-      if (near2 < worth2 && near2 <= (waiting.peekValue() ?? Infinity)) continue;
-      if (near2 < worth2) waiting.push(node, near2);
+      if (near2 < worth2) continue;
     } else {
       const first = (node - firstLeaf) * LEGS_PER_LEAF;
       for (let i = first; i < first + LEGS_PER_LEAF && i < order.length; i++) {
@@ -70,11 +69,11 @@ export function nearestOn(legs: Legs, { order, firstLeaf, boxes }: LegTree, spot
         best2 = away2;
         bestLeg = order[i];
       }
-      const bestM = Math.sqrt(best2);
-      const slackM = (SLACK_M + SLACK_SHARE * bestM) * (1 + WIDENING * Math.max(0, ++leaves - EXACT_LEAVES));
-      worth2 = Math.max(0, bestM - slackM) ** 2;
     }
-    if (!((waiting.peekValue() ?? Infinity) < worth2)) break;
+    const bestM = Math.sqrt(best2);
+    const slackM = (SLACK_M + SLACK_SHARE * bestM) * (1 + WIDENING * Math.max(0, ++dives - EXACT_DIVES));
+    worth2 = Math.max(0, bestM - slackM) ** 2;
+    if ((waiting.peekValue() ?? Infinity) >= worth2) break;
     node = waiting.pop()!;
   }
   return { alongM: alongLegM(legs, bestLeg, shareOnLeg(legs, bestLeg, spot)), awayM: overGroundM(Math.sqrt(best2)) };
