@@ -63,6 +63,13 @@ const RIDES: Record<string, { segments: Metres[][]; moments: Moment[] }> = {
   "an out-and-back at 130 km/h": whole(thereAndBack(meander(2, 900)), 36),
   "an out-and-back ridden twice": whole(thereAndBack(thereAndBack(trail))),
   "twenty logged laps": whole(asLogged(circuit(20, 100), 3, 2), 15),
+  "a first lap ridden on the line of the second": {
+    segments: [[...lap, ...circuit(1, 200, 310)]],
+    moments: rideAlong(lap, 12).map((moment) => ({
+      ...moment,
+      place: [moment.place[0] * 1.033, moment.place[1] * 1.033],
+    })),
+  },
   "a figure of eight, twice": whole([...eight, ...eight]),
   "switchbacks 15 m apart": whole(hairpins, 5),
   "points kilometres apart": whole(box, 20),

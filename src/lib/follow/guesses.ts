@@ -23,7 +23,9 @@ const MOST_GUESSES = 6;
 const TURN_ROUND_COST = 5;
 /** Small, so that only a long ride backwards gives way to a leg that runs the rider's way over the same ground. */
 const BACKWARDS_COST_PER_M = 0.15;
-/** Paid at each step by all but the best, so that another lap's slightly better fit never adds up to a jump. */
+/** A guess that runs the same way as the best and is this far behind it is another lap, however well its line fits. */
+const LOST_CAUSE_COST = 10;
+/** Paid at each step by all but the best, so that noise never adds up to a change of mind. */
 const CHALLENGER_COST = 0.6;
 const WRONG_WAY_COST = 2;
 /** A rider who skips part of a course is likelier to skip ahead than back. */
@@ -91,10 +93,13 @@ export function nextGuesses(before: Guess[], approaches: Approach[], travel: Tra
       },
     );
   }
-  const kept = guesses.sort((a, b) => a.cost - b.cost).slice(0, MOST_GUESSES);
+  const [best] = guesses.sort((a, b) => a.cost - b.cost);
+  const kept = guesses
+    .filter(({ backwards, cost }) => backwards !== best.backwards || cost - best.cost < LOST_CAUSE_COST)
+    .slice(0, MOST_GUESSES);
   return kept.map(({ alongM, backwards, cost }, rank) => ({
     alongM,
     backwards,
-    cost: cost - kept[0].cost + (rank > 0 ? weight * CHALLENGER_COST : 0),
+    cost: cost - best.cost + (rank > 0 ? weight * CHALLENGER_COST : 0),
   }));
 }
