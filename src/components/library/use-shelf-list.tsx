@@ -3,6 +3,7 @@ import { useTranslation } from "react-i18next";
 
 import { EmptyState } from "@/components/ui/empty-state";
 import { useTabBarInset } from "@/hooks/use-tab-bar-inset";
+import { useLibraryStore } from "@/store/library-store";
 
 export const SHELVES = ["track", "route", "waypoint"] as const;
 export type Shelf = (typeof SHELVES)[number];
@@ -14,11 +15,13 @@ export function useShelfList(
   shelf: Shelf,
 ): Pick<FlashListProps<unknown>, "contentContainerStyle" | "ListEmptyComponent" | "maintainVisibleContentPosition"> {
   const { t } = useTranslation();
+  // What could not be read may well be there, so the shelf is not called empty.
+  const unsure = useLibraryStore((library) => library.problem !== null);
   return {
     contentContainerStyle: { paddingHorizontal: 16, paddingBottom: useTabBarInset() + 8 },
     // Left on, it would keep a new item at the top out of sight.
     maintainVisibleContentPosition: { disabled: true },
-    ListEmptyComponent: (
+    ListEmptyComponent: unsure ? null : (
       <EmptyState
         icon={ICONS[shelf]}
         title={t(`library.empty.${shelf}.title`)}

@@ -45,7 +45,7 @@ export function Button({
       aria-label={label}
       aria-busy={busy}
       disabled={disabled || busy}
-      onPress={() => onPress()}
+      onPress={() => void onPress()}
       className={`justify-center overflow-hidden rounded-2xl active:opacity-70 ${box} ${large ? "min-h-14" : "min-h-12"} ${disabled ? "opacity-40" : ""} ${className}`}
     >
       {kind === "gold" && <GoldFill />}

@@ -28,7 +28,7 @@ export function RoundButton({ icon, label, onPress, active, look = "surface" }: 
       role="button"
       aria-label={label}
       aria-selected={active}
-      onPress={() => onPress()}
+      onPress={() => void onPress()}
       className={`items-center justify-center rounded-full active:opacity-70 ${size} ${active ? "bg-gold" : fill}`}
     >
       <Icon name={icon} size={iconSize} color={palette[active ? "onGold" : ink]} />
