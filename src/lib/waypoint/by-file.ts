@@ -6,7 +6,7 @@ export interface FileWaypoints {
   waypoints: Waypoint[];
 }
 
-/** The rider's own come first, then the newest file. `waypoints` is oldest first. */
+/** The rider's own come first, then the files from last to first, so that one just imported is at the top. */
 export function waypointsByFile(waypoints: readonly Waypoint[]): FileWaypoints[] {
   const groups = new Map<string | undefined, FileWaypoints>([[undefined, { file: null, waypoints: [] }]]);
   for (const waypoint of waypoints) {
