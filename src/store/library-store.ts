@@ -5,7 +5,7 @@ import { asLibraryError, type LibraryError } from "@/lib/library/library-error";
 import { sampleContent } from "@/lib/sample/sample-content";
 import { openAppLibrary } from "@/services/library/app-library";
 import type { Imported, TrailChange } from "@/services/library/library-files";
-import { createQueue } from "@/services/library/queue";
+import { createQueue } from "@/lib/async/queue";
 import { newId } from "@/services/new-id";
 import { dropMedia } from "@/services/storage/media";
 import type { LatLon, Polyline } from "@/types/geo";

@@ -16,7 +16,7 @@ import type { Track, Trail, Waypoint } from "@/types/library";
 
 import { LibraryFolder, pathOn } from "./library-folder";
 import { createPacer } from "./pacer";
-import { createQueue } from "./queue";
+import { createQueue } from "@/lib/async/queue";
 import { TrailIndex } from "./trail-index";
 
 export type TrailChange = Partial<Pick<Trail, "name" | "notes" | "visible">>;
