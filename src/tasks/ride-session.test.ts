@@ -87,3 +87,21 @@ it("leaves nothing to restore after a recording has ended", async () => {
   await ride.launch();
   expect([ride.session.state.recording, await ride.disk.list("recordings")]).toEqual([null, []]);
 });
+
+it.each([
+  ["its header is damaged", (text) => text.replace("recordingLog", "\0\0"), [], 20],
+  ["it is from a newer release", (text) => text.replace('"recordingLog":1', '"recordingLog":2'), ["log"], undefined],
+  ["it is all noise", (text) => "#".repeat(text.length), ["log"], undefined],
+  ["it was killed in its header", (text) => text.slice(0, 9), [], undefined],
+])("keeps a log when %s, and restores what it can", async (_, spoil, unreadable, points) => {
+  const ride = await recording();
+  await ride.driveTo([0, 200]);
+  const spoilt = spoil(new TextDecoder().decode(await ride.disk.read("recordings/ride.log")));
+  await ride.disk.write("recordings/ride.log", spoilt);
+  await ride.launch();
+  expect([ride.restored.unreadable, ride.session.state.recording?.recorder.figures.points]).toEqual([
+    unreadable,
+    points,
+  ]);
+  expect(await ride.disk.list("recordings")).toEqual(["ride.log"]);
+});

@@ -2,12 +2,13 @@ import { EMPTY_TRACE } from "@/constants/ride";
 import { DEFAULT_PREFERENCES } from "@/constants/settings";
 import { ArmedWaypoints } from "@/lib/alerts/armed-waypoints";
 import { buildCourse } from "@/lib/follow/course";
+import type { RestoredRecording } from "@/lib/recording/log";
 import { commandRide, type RideCommand } from "@/lib/ride/commands";
 import type { RideEvent, RideState, RideStep, RideWorld } from "@/lib/ride/state";
 import { stepRide, tickRide } from "@/lib/ride/step";
 import { extendTrace } from "@/lib/ride/trace";
-import { createQueue } from "@/services/library/queue";
-import { type LoggedRecording, RecordingLog } from "@/services/ride/recording-log";
+import { createQueue } from "@/lib/async/queue";
+import { RecordingLog } from "@/services/ride/recording-log";
 import { writeRideState } from "@/services/ride/ride-state-file";
 import type { Disk } from "@/services/storage/disk";
 import type { Fix, Polyline } from "@/types/geo";
@@ -94,7 +95,7 @@ export class RideSession {
     await this.command({ type: "record", id, startedAt });
   }
 
-  readRecording(): Promise<LoggedRecording | null> {
+  readRecording(): Promise<RestoredRecording | null> {
     return this.inTurn(async () => (await this.log?.read()) ?? null);
   }
 
