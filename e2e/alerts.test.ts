@@ -56,7 +56,8 @@ test("in sound mode a hazard plays its tone once and says nothing", async () => 
   await startAlerts(app);
 
   await app.gps.driveTo(shortOfCliff(20));
-  await expect.poll(app.played, SOON).toEqual(["danger"]);
+  // A moment of silence ends each run of sounds.
+  await expect.poll(app.played, SOON).toEqual(["danger", "silence"]);
   expect(await app.spoken()).toEqual([]);
 });
 

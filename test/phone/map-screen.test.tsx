@@ -45,8 +45,8 @@ describe("the native map", () => {
 
   test("keeps up with the rider until it is moved by hand, and rests while the phone is locked", async () => {
     const app = await followMesa();
-    const { setStop } = app.screen.UNSAFE_getByType(require("@maplibre/maplibre-react-native").Camera).props.ref
-      .current;
+    const { setStop } = app.screen.UNSAFE_getByType(jest.requireActual("@maplibre/maplibre-react-native").Camera).props
+      .ref.current;
     const moved = (nativeEvent: object) => app.run(() => mapProps(app).onRegionWillChange({ nativeEvent }));
     const movesOn = async (step: number) => {
       setStop.mockClear();
@@ -96,7 +96,9 @@ describe("before a ride", () => {
   test("a refusal links to settings, and the check is read again on the way back", async () => {
     phone.device.permission = "denied";
     const app = await openApp();
-    const openSettings = jest.spyOn(require("react-native").Linking, "openSettings").mockResolvedValue(undefined);
+    const openSettings = jest
+      .spyOn(jest.requireActual("react-native").Linking, "openSettings")
+      .mockResolvedValue(undefined);
     await app.press("Record");
     expect(app.screen.queryByLabelText(/^Start/)).toBeNull();
     await app.press("Open settings");
@@ -125,6 +127,18 @@ describe("before a ride", () => {
     await app.run(phone.playOut);
     expect(phone.spoken).toEqual([expect.stringMatching(/^Sound check/)]);
   });
+});
+
+test.each([
+  ["always", "Alerts live, 1 armed, locked too"],
+  ["whileUsing", "Alerts on screen only, 1 armed"],
+] as const)("with location allowed %s, the chip says “%s”", async (permission, says) => {
+  const app = await followMesa();
+  await app.run(phone.lock);
+  phone.device.permission = permission;
+  await app.run(phone.unlock);
+  await rideTo(app, 1);
+  expect(app.screen.getByLabelText(says)).toBeTruthy();
 });
 
 test("a full disk and late fixes are shown over the map", async () => {

@@ -53,14 +53,19 @@ export function MapCanvas(props: MapCanvasProps): ReactElement {
       })),
     );
     map.on("style.load", async () => {
-      for (const { name, data } of await images) if (!map.hasImage(name)) map.addImage(name, data);
+      const loaded = await images;
+      if (glMap.current !== map) return;
+      for (const { name, data } of loaded) if (!map.hasImage(name)) map.addImage(name, data);
       setStyled({ map });
     });
     map.on("movestart", ({ originalEvent }) => originalEvent && gestured());
     map.on("wheel", () => gestured());
     map.on("moveend", () => settled({ lat: map.getCenter().lat, lon: map.getCenter().wrap().lng }, map.getZoom()));
     watchLongPress(map, (place) => longPressed(place));
-    return () => map.remove();
+    return () => {
+      glMap.current = null;
+      map.remove();
+    };
   }, []);
 
   useEffect(() => {

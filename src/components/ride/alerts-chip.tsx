@@ -6,6 +6,7 @@ import { AppText } from "@/components/ui/app-text";
 import { Icon } from "@/components/ui/icon";
 import { MapChip } from "@/components/ui/map-chip";
 import { useStartRide } from "@/hooks/use-start-ride";
+import { useReadinessStore } from "@/store/readiness-store";
 import { type RideSnapshot, useRideStore } from "@/store/ride-store";
 import { FIXED_COLORS } from "@/theme/palette";
 
@@ -19,19 +20,20 @@ const STATES = {
   none: { icon: "notifications-outline", fill: "bg-white/15" },
 } as const;
 
-function alertsState({ armedCount, feed, live }: RideSnapshot): keyof typeof STATES {
+function alertsState({ armedCount, feed, live }: RideSnapshot, mayRunLocked: boolean): keyof typeof STATES {
   if (armedCount === 0) return "none";
   if (feed === "off" || feed === "failed") return "off";
   if (live.signal === "searching" || live.signal === "lost") return "noFix";
-  // A browser stops giving positions to a page that is out of view.
-  return feed === "background" && Platform.OS !== "web" ? "locked" : "screen";
+  return feed === "background" && mayRunLocked ? "locked" : "screen";
 }
 
 /** Whether a hazard would be heard now. A tap opens the ride check. */
 export function AlertsChip(): ReactElement {
   const { t } = useTranslation();
   const { check } = useStartRide();
-  const state = useRideStore(alertsState);
+  // A browser stops giving positions to a page that is out of view, whatever it has allowed.
+  const mayRunLocked = useReadinessStore(({ readiness }) => readiness?.level === "always" && Platform.OS !== "web");
+  const state = useRideStore((ride) => alertsState(ride, mayRunLocked));
   const count = useRideStore((ride) => ride.armedCount);
   const [title, detail] = [t(`ride.chip.${state}.title`), t(`ride.chip.${state}.detail`, { count })];
   return (

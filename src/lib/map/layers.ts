@@ -120,7 +120,7 @@ export function overlayLayers(colours: MapColours, ridersPiece: number | null): 
       filter: isArrowed,
       layout: {
         "symbol-placement": "line",
-        "symbol-spacing": 56,
+        "symbol-spacing": 36,
         "icon-image": "arrow",
         "icon-size": byZoom(0.55 / IMAGE_SCALE, 1 / IMAGE_SCALE),
         "icon-allow-overlap": true,
