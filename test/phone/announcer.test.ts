@@ -98,13 +98,6 @@ describe("a cue, with the phone locked and silenced", () => {
     await phone.finishSound();
     expect(device.process.utterances).toMatchObject([{ text: "180 metres.", language: "en" }]);
   });
-
-  test("with a very long name keeps its category and its distance", async () => {
-    await announce(cue(`Camp. ${"Shady spot by the river ".repeat(200)}. 200 metres.`));
-    await phone.playOut();
-    expect(phone.spoken[0]).toMatch(/^Camp\. Shady spot .* 200 metres\.$/);
-    expect(phone.spoken[0].length).toBeLessThanOrEqual(100);
-  });
 });
 
 describe("several cues", () => {

@@ -133,6 +133,16 @@ test("a delivery with no position is the chance to say that GPS is lost", async 
   expect(phone.spoken).toEqual(["GPS lost", "GPS back"]);
 });
 
+test("a track takes no altitude from the screen's feed, which iOS measures from another zero", async () => {
+  const app = await startOnScreen();
+  await app.setMapWatched(true);
+  await drive(0, 60);
+  expect(app.useRideStore.getState().live.fix?.altM).toBeNull();
+  await app.startRecording();
+  await drive(60, 120);
+  expect(app.useRideStore.getState().recording?.figures.altM).toBe(900);
+});
+
 test("a full disk is said aloud, and alerts carry on", async () => {
   const app = await withWashout();
   await app.startRecording();

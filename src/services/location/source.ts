@@ -32,7 +32,8 @@ function stopWatch(): void {
 async function startWatch(): Promise<void> {
   watch ??= await Location.watchPositionAsync(
     { ...EVERY_SECOND, mayShowUserSettingsDialog: false },
-    (location) => void deliver([location]),
+    // On iOS the watch measures altitude from sea level and the task from the ellipsoid. A track must never mix them.
+    (location) => void deliver([{ ...location, coords: { ...location.coords, altitudeAccuracy: null } }]),
     () => {
       // An error ends the watch on iOS. Forgetting it lets the next run start another.
       stopWatch();
