@@ -52,6 +52,8 @@ test("a pan releases the camera until Recentre, and a long press offers a waypoi
   const { mouse } = app.page;
   await mouse.move(120, 200);
   await mouse.down();
+  // A fix that comes as the finger lands must not take the map back.
+  await app.gps.driveTo(offset(START, 25));
   await mouse.move(200, 280, { steps: 5 });
   await mouse.up();
   await app.gps.driveTo(offset(START, 50));

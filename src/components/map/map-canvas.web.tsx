@@ -30,6 +30,8 @@ export function MapCanvas(props: MapCanvasProps): ReactElement {
   const glMap = useRef<GlMap>(null);
   // A new style drops every source, so each one that loads is a new value and the sources add themselves again.
   const [styled, setStyled] = useState<{ map: GlMap } | null>(null);
+  // Moving the camera ends any gesture, so the camera waits while a finger is down.
+  const held = useRef(false);
   const gestured = useEffectEvent(onGesture);
   const settled = useEffectEvent(onSettle);
   const longPressed = useEffectEvent(onLongPress);
@@ -59,6 +61,7 @@ export function MapCanvas(props: MapCanvasProps): ReactElement {
       setStyled({ map });
     });
     map.on("movestart", ({ originalEvent }) => originalEvent && gestured());
+    map.on("dragstart", () => gestured());
     map.on("wheel", () => gestured());
     map.on("moveend", () => settled({ lat: map.getCenter().lat, lon: map.getCenter().wrap().lng }, map.getZoom()));
     watchLongPress(map, (place) => longPressed(place));
@@ -75,12 +78,20 @@ export function MapCanvas(props: MapCanvasProps): ReactElement {
   const map = styled?.map;
   useImperativeHandle<MapCamera | null, MapCamera | null>(
     cameraRef,
-    () => (map ? { move: (move) => moveCamera(map, move) } : null),
+    () => (map ? { move: (move) => (held.current ? undefined : moveCamera(map, move)) } : null),
     [map],
   );
 
   return (
-    <div ref={container} style={FILL} role="group" aria-label={label}>
+    <div
+      ref={container}
+      style={FILL}
+      role="group"
+      aria-label={label}
+      onPointerDown={() => (held.current = true)}
+      onPointerUp={() => (held.current = false)}
+      onPointerLeave={() => (held.current = false)}
+    >
       <StyledMap value={styled}>{children}</StyledMap>
     </div>
   );

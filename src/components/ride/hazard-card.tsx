@@ -71,7 +71,7 @@ export function HazardCard(): ReactElement | null {
             </AppText>
           )}
         </View>
-        <AppText variant="heading" tone="onDark" numberOfLines={1} maxFontSizeMultiplier={FIGURE_SCALE_LIMIT}>
+        <AppText variant="heading" tone="onDark" numberOfLines={2} maxFontSizeMultiplier={FIGURE_SCALE_LIMIT}>
           {waypointTitle(waypoint)}
         </AppText>
       </View>

@@ -27,7 +27,7 @@ export function PanelButton({ icon, caption, label = caption, gold, wide, onPres
       role="button"
       aria-label={label}
       onPress={() => onPress()}
-      className={`h-14 min-w-14 items-center justify-center rounded-xl px-1 active:opacity-60 ${gold ? "bg-gold" : "bg-stone-700"} ${wide ? "flex-1 flex-row gap-2" : ""}`}
+      className={`h-14 min-w-14 items-center justify-center rounded-xl px-1 active:opacity-60 ${gold ? "bg-gold" : "border border-white/15 bg-stone-700"} ${wide ? "flex-1 flex-row gap-2" : ""}`}
     >
       {icon && <Icon name={icon} size={22} color={gold ? FIXED_COLORS.onGold : FIXED_COLORS.onDark} />}
       <AppText

@@ -98,6 +98,13 @@ export function overlayLayers(colours: MapColours, ridersPiece: number | null): 
       paint: { "fill-color": ringColour, "fill-opacity": 0.16 },
     },
     {
+      id: "accuracy",
+      source: "rider",
+      type: "fill",
+      filter: IS_AREA,
+      paint: { "fill-color": colours.rider, "fill-opacity": 0.18 },
+    },
+    {
       id: "rings",
       source: "rings",
       type: "line",
@@ -132,13 +139,6 @@ export function overlayLayers(colours: MapColours, ridersPiece: number | null): 
       source: "way-back",
       type: "line",
       paint: { "line-color": colours.urgentRing, "line-width": 4, "line-dasharray": [1, 1] },
-    },
-    {
-      id: "accuracy",
-      source: "rider",
-      type: "fill",
-      filter: IS_AREA,
-      paint: { "fill-color": colours.rider, "fill-opacity": 0.18 },
     },
     pins("finish", "followed", IS_POINT, 0.9),
     pins("plain-pins", "pins", ["!", IS_URGENT], 0.9, 13),
