@@ -1,0 +1,36 @@
+import compress from "@fastify/compress";
+import cors from "@fastify/cors";
+import rateLimit from "@fastify/rate-limit";
+import fastify, { type FastifyInstance } from "fastify";
+import { serializerCompiler, validatorCompiler } from "fastify-type-provider-zod";
+
+import { ApiError, sendError } from "./api-error";
+import type { Config } from "./config";
+
+/** A route that takes more sets its own `bodyLimit`. */
+const BODY_LIMIT_BYTES = 16 * 1024;
+/** For each address, on routes with no `config.rateLimit` of their own: enough for a group downloading tiles. */
+const REQUESTS_PER_MINUTE = 120_000;
+
+export async function buildServer(config: Config): Promise<FastifyInstance> {
+  const app = fastify({
+    bodyLimit: BODY_LIMIT_BYTES,
+    requestTimeout: 120_000,
+    trustProxy: config.TRUST_PROXY ?? false,
+    frameworkErrors: sendError,
+  });
+  app.setValidatorCompiler(validatorCompiler);
+  app.setSerializerCompiler(serializerCompiler);
+  app.setErrorHandler(sendError);
+  app.setNotFoundHandler(() => {
+    throw new ApiError(404, "notFound", "There is nothing at this address.");
+  });
+
+  // Any page may call: calls are signed by a bearer token, never by a cookie.
+  await app.register(cors, { methods: ["GET", "HEAD", "POST", "PUT", "PATCH", "DELETE"], maxAge: 7200 });
+  await app.register(rateLimit, { max: REQUESTS_PER_MINUTE, timeWindow: "1 minute" });
+  await app.register(compress, { encodings: ["gzip"], globalDecompression: false });
+
+  app.get("/health", () => ({ status: "ok" }));
+  return app;
+}

@@ -1,0 +1,5 @@
+import { readConfig } from "./config";
+import { runCommand } from "./operator-error";
+import { serve } from "./serve";
+
+runCommand(async () => serve(readConfig(process.env)));

@@ -1,0 +1,61 @@
+import { spawn } from "node:child_process";
+import { once } from "node:events";
+import { mkdtempSync, rmSync } from "node:fs";
+import { tmpdir } from "node:os";
+import { join } from "node:path";
+import { createInterface } from "node:readline";
+
+import { inPackage } from "../../server/package-root";
+
+export interface TestServer {
+  url: string;
+  dataDir: string;
+  /** Everything that the server has printed so far. */
+  lines: string[];
+  /** Gives the exit status. A DATA_DIR that the test named is kept. */
+  stop(): Promise<number | null>;
+}
+
+/** Runs one of the server's entries as its npm script does, with none of the developer's own settings. */
+export function spawnEntry(entry: string, args: string[], env: Record<string, string>) {
+  const { PATH, HOME, TMPDIR, SystemRoot } = process.env;
+  const child = spawn(process.execPath, ["--import", "tsx", entry, ...args], {
+    cwd: inPackage(),
+    env: { PATH, HOME, TMPDIR, SystemRoot, ...env } as never,
+    stdio: ["ignore", "pipe", "pipe"],
+  });
+  const lines: string[] = [];
+  const readers = [child.stdout, child.stderr].map((input) =>
+    createInterface({ input }).on("line", (line) => lines.push(line)),
+  );
+  const exited = once(child, "close").then(([status]) => status as number | null);
+  const printed = (pattern: RegExp) =>
+    new Promise<RegExpMatchArray>((resolve, reject) => {
+      const check = (line: string) => {
+        const match = line.match(pattern);
+        if (match) resolve(match);
+      };
+      lines.forEach(check);
+      readers.forEach((reader) => reader.on("line", check));
+      void exited.then(() => reject(new Error(lines.join("\n"))));
+    });
+  return { child, lines, exited, printed };
+}
+
+/** Starts the real server on a free loopback port. Rejects with what it printed if it does not start. */
+export async function startTestServer(env: Record<string, string> = {}): Promise<TestServer> {
+  const dataDir = env.DATA_DIR ?? mkdtempSync(join(tmpdir(), "off-road-gps-data-"));
+  const { child, lines, exited, printed } = spawnEntry("server/main.ts", [], { PORT: "0", ...env, DATA_DIR: dataDir });
+  const abandon = () => child.kill();
+  process.once("exit", abandon);
+  const gone = exited.finally(() => {
+    process.off("exit", abandon);
+    if (!env.DATA_DIR) rmSync(dataDir, { recursive: true, force: true });
+  });
+  const [, url] = await printed(/ready at (\S+)/);
+  const stop = () => {
+    child.kill();
+    return gone;
+  };
+  return { url, dataDir, lines, stop };
+}
