@@ -1,4 +1,4 @@
-import type { Preferences } from "@/types/settings";
+import type { Language, Preferences } from "@/types/settings";
 
 export const DEFAULT_PREFERENCES: Preferences = {
   language: "en",
@@ -6,4 +6,13 @@ export const DEFAULT_PREFERENCES: Preferences = {
   units: "metric",
   alertMode: "voice",
   offTrackM: 50,
+};
+
+/** Each in its own language, so that a rider can find theirs whichever is showing. */
+export const LANGUAGE_NAMES: Record<Language, string> = {
+  en: "English",
+  es: "Español",
+  fr: "Français",
+  pt: "Português",
+  de: "Deutsch",
 };

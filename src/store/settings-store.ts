@@ -1,36 +1,48 @@
 import { z } from "zod";
 import { create } from "zustand";
 
-import { translator } from "@/i18n/translator";
 import { DEFAULT_PREFERENCES } from "@/constants/settings";
+import { translator } from "@/i18n/translator";
+import { createQueue } from "@/lib/async/queue";
+import { phoneLanguage } from "@/services/phone-language";
 import { storedValue } from "@/services/storage/stored-value";
 import { LANGUAGES, type Preferences } from "@/types/settings";
 
-// One unreadable value falls back alone, and the rest are kept.
-const stored = storedValue(
+// Only what the rider chose is stored, so the language follows the phone's until they pick one.
+const stored = storedValue<Partial<Preferences>>(
   "settings",
-  z.object({
-    language: z.enum(LANGUAGES).catch(DEFAULT_PREFERENCES.language),
-    night: z.enum(["auto", "on", "off"]).catch(DEFAULT_PREFERENCES.night),
-    units: z.enum(["metric", "imperial"]).catch(DEFAULT_PREFERENCES.units),
-    alertMode: z.enum(["voice", "sound"]).catch(DEFAULT_PREFERENCES.alertMode),
-    offTrackM: z.number().positive().catch(DEFAULT_PREFERENCES.offTrackM),
-  }),
+  z
+    .object({
+      language: z.enum(LANGUAGES),
+      night: z.enum(["auto", "on", "off"]),
+      units: z.enum(["metric", "imperial"]),
+      alertMode: z.enum(["voice", "sound"]),
+      offTrackM: z.number().positive(),
+    })
+    .partial(),
 );
+const inTurn = createQueue();
+let chosen: Partial<Preferences> = {};
 
 export const useSettingsStore = create<Preferences>(() => DEFAULT_PREFERENCES);
 
-function apply(preferences: Preferences): void {
+function apply(choices: Partial<Preferences>): void {
+  chosen = choices;
+  const preferences = { ...DEFAULT_PREFERENCES, language: phoneLanguage() ?? DEFAULT_PREFERENCES.language, ...choices };
   void translator.changeLanguage(preferences.language);
   useSettingsStore.setState(preferences);
 }
 
+/** Rejects when what is stored can't be read, with the defaults in use. */
 export async function loadSettings(): Promise<void> {
-  apply((await stored.load()) ?? DEFAULT_PREFERENCES);
+  apply({});
+  apply((await stored.load()) ?? {});
 }
 
 /** Rejects, changing nothing, when the change can't be stored. */
-export async function changeSettings(change: Partial<Preferences>): Promise<void> {
-  await stored.save({ ...useSettingsStore.getState(), ...change });
-  apply({ ...useSettingsStore.getState(), ...change });
+export function changeSettings(change: Partial<Preferences>): Promise<void> {
+  return inTurn(async () => {
+    await stored.save({ ...chosen, ...change });
+    apply({ ...chosen, ...change });
+  });
 }

@@ -29,7 +29,11 @@ class LiveRide {
     this.feed = new Feed(this.session);
 
     this.session.setOffTrackM(useSettingsStore.getState().offTrackM);
-    useSettingsStore.subscribe(({ offTrackM }) => this.session.setOffTrackM(offTrackM));
+    useSettingsStore.subscribe(({ offTrackM, language }, before) => {
+      this.session.setOffTrackM(offTrackM);
+      // Android's ride notification keeps the words that it was started with.
+      if (language !== before.language) void this.feed.refresh();
+    });
     useLibraryStore.subscribe(({ waypoints }) => {
       if (waypoints !== this.session.waypoints) void this.session.setWaypoints(waypoints);
     });

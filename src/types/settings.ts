@@ -1,4 +1,4 @@
-export const LANGUAGES = ["en"] as const;
+export const LANGUAGES = ["en", "es", "fr", "pt", "de"] as const;
 export type Language = (typeof LANGUAGES)[number];
 export type Units = "metric" | "imperial";
 
