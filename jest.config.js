@@ -10,6 +10,8 @@ const FAKES = {
   "expo-intent-launcher": "expo-intent-launcher.ts",
   "expo-localization": "expo-localization.ts",
   "expo-location": "expo-location.ts",
+  "expo-network": "expo-network.ts",
+  "expo-sms": "expo-sms.ts",
   "expo-speech": "expo-speech.ts",
   "expo-task-manager": "expo-task-manager.ts",
 };

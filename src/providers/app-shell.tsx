@@ -9,6 +9,7 @@ import { ThemeScope } from "@/components/ui/theme-scope";
 import { useNight, usePalette } from "@/hooks/use-palette";
 import { translator } from "@/i18n/translator";
 import { receiveNotices } from "@/services/notifier";
+import { followConnection } from "@/store/network-store";
 import { showToast } from "@/store/toast-store";
 
 /** What every screen stands on: language, day or night, toasts and dialogs. */
@@ -21,6 +22,7 @@ export function AppShell({ children }: PropsWithChildren): ReactElement {
   }, [night, background]);
 
   useEffect(() => receiveNotices(showToast), []);
+  useEffect(() => followConnection(), []);
   // The window shows behind the keyboard and between screens, and must not flash white at night.
   useEffect(() => void setBackgroundColorAsync(background), [background]);
 

@@ -3,6 +3,8 @@ import { useTranslation } from "react-i18next";
 import { type LayoutRectangle, ScrollView, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
+import { OfflineBanner } from "@/components/navigation/offline-banner";
+import { DrawerButton } from "@/components/navigation/side-drawer";
 import { RoundButton } from "@/components/ui/round-button";
 import { useStartRide } from "@/hooks/use-start-ride";
 import { useTabBarInset } from "@/hooks/use-tab-bar-inset";
@@ -15,8 +17,10 @@ import { HazardCard } from "./hazard-card";
 import { CameraButton, MarkHereButton } from "./map-buttons";
 import { RideBanners } from "./ride-banners";
 import { RideDock } from "./ride-dock";
+import { SideButtons } from "./side-buttons";
 
 const EDGE_DP = 8;
+const FOOT_ROW_DP = 56;
 
 function PreviewBanner(): ReactElement {
   const { t } = useTranslation();
@@ -73,26 +77,32 @@ export function RideOverlay(): ReactElement {
     >
       {previewing && <PreviewBanner />}
       {!previewing && !alerting && (
-        <View pointerEvents="box-none" className="flex-row">
-          <AlertsChip />
+        <View pointerEvents="box-none" className="flex-row gap-2">
+          <DrawerButton look="map" />
+          <View pointerEvents="box-none" className="flex-1 flex-row">
+            <AlertsChip />
+          </View>
         </View>
       )}
       <ScrollView className="grow-0" contentContainerClassName="gap-1.5">
         <HazardCard />
         <RideBanners />
+        <OfflineBanner />
       </ScrollView>
       <View
         pointerEvents="box-none"
         onLayout={({ nativeEvent }) => setClear(nativeEvent.layout)}
-        className="min-h-14 flex-1 flex-row items-end justify-end gap-2"
+        className="min-h-[120px] flex-1 justify-between"
       >
-        {!previewing && ridingUnrecorded && (
-          <View className="mr-auto">
+        <SideButtons heightDp={alerting ? 0 : (clear?.height || Infinity) - FOOT_ROW_DP} />
+        <View pointerEvents="box-none" className="flex-row gap-2">
+          {!previewing && ridingUnrecorded && (
             <RoundButton look="map" active icon="radio-button-on" label={t("ride.record.start")} onPress={record} />
-          </View>
-        )}
-        {!previewing && <MarkHereButton />}
-        <CameraButton />
+          )}
+          <View pointerEvents="none" className="flex-1" />
+          {!previewing && <MarkHereButton />}
+          <CameraButton />
+        </View>
       </View>
       <View className="gap-1">
         <RideDock />

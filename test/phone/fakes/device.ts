@@ -35,6 +35,7 @@ export function newProcess() {
     tasks: new Map<string, Task>(),
     watches: new Set<{ onLocation(location: LocationObject): void; onError?(reason: string): void }>(),
     appStateListeners: new Set<{ type: string; listener(state?: string): void }>(),
+    networkListeners: new Set<() => void>(),
     foregroundService: false,
     /** Android: false once the task was started with location switched off. */
     requestingLocation: true,
@@ -49,6 +50,8 @@ export function newProcess() {
     playing: new Set<Playing>(),
     unreleasedPlayers: 0,
     utterances: [] as Utterance[],
+    /** The recorders that have the microphone open. */
+    recorders: new Set<{ progress(): void; halt(): void }>(),
   };
 }
 
@@ -90,6 +93,12 @@ export function newDevice() {
     /** How AsyncStorage behaves. */
     keyValueStore: "works" as Behaviour,
 
+    network: "WIFI" as "WIFI" | "CELLULAR" | "NONE",
+    microphone: "works" as "works" | "denied" | "busy",
+    /** What the rider does in the composer, or why it does not open. */
+    sms: "sent" as "sent" | "cancelled" | "unavailable" | "fails",
+    composedTexts: [] as { addresses: string[]; message: string }[],
+
     locale: "en-GB",
     /** What the next picker returns. None is Cancel. */
     picked: [] as { name: string; uri: string }[],
@@ -123,6 +132,11 @@ export function behave<Result>(behaviour: Behaviour, effect: () => Result): Resu
 export function setAppState(state: typeof device.appState) {
   device.appState = state;
   emitAppEvent("change", state);
+}
+
+export function setNetwork(network: typeof device.network) {
+  device.network = network;
+  for (const listener of [...device.process.networkListeners]) listener();
 }
 
 export function emitAppEvent(type: string, state?: string) {

@@ -1,0 +1,14 @@
+import type { Href } from "expo-router";
+import type { ParseKeys } from "i18next";
+
+import type { IconName } from "@/types/icon";
+
+interface DrawerLink {
+  href: Href;
+  icon: IconName;
+  title: ParseKeys;
+}
+
+export const DRAWER_LINKS = [
+  { href: "/sos-contacts", icon: "medkit-outline", title: "sos.contacts.title" },
+] as const satisfies DrawerLink[];
