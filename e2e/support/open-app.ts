@@ -5,6 +5,8 @@ import type { TestFile } from "./gpx-file";
 import { Gps, type Position } from "./gps";
 import { installProbe } from "./page-probe";
 
+const LOOPBACK = ["localhost", "127.0.0.1", "[::1]"];
+
 interface AppOptions {
   path?: string;
   /** Grants location and starts here. Without it, location is not granted. */
@@ -43,7 +45,7 @@ export async function openApp({ path = "/", position, night = false }: AppOption
   });
   await context.addInitScript(installProbe);
   await context.route(
-    (url) => url.protocol.startsWith("http") && url.host !== appUrl.host,
+    (url) => url.protocol.startsWith("http") && !LOOPBACK.includes(url.hostname),
     (route) => {
       faults.push(`Request to another host: ${route.request().url()}`);
       return route.abort();

@@ -1,7 +1,9 @@
 import { useFonts } from "expo-font";
 import { useEffect, useState } from "react";
 
+import { loadLayers } from "@/store/layers-store";
 import { loadLibrary } from "@/store/library-store";
+import { loadVehicle } from "@/store/vehicle-store";
 import { bootRide } from "@/tasks/ride-control";
 import { TYPEFACES } from "@/theme/typefaces";
 
@@ -13,7 +15,9 @@ export function useAppReady(): boolean {
   const [storesLoaded, setStoresLoaded] = useState(false);
 
   useEffect(() => {
-    void Promise.all([attempt(bootRide()), loadLibrary()]).then(() => setStoresLoaded(true));
+    void Promise.all([attempt(bootRide()), loadLibrary(), attempt(loadLayers()), attempt(loadVehicle())]).then(() =>
+      setStoresLoaded(true),
+    );
   }, []);
 
   return storesLoaded && (fontsLoaded || fontError !== null);

@@ -12,6 +12,8 @@ import { receiveNotices } from "@/services/notifier";
 import { followConnection } from "@/store/network-store";
 import { showToast } from "@/store/toast-store";
 
+import { ServerData } from "./server-data";
+
 /** What every screen stands on: language, day or night, toasts and dialogs. */
 export function AppShell({ children }: PropsWithChildren): ReactElement {
   const night = useNight();
@@ -31,7 +33,7 @@ export function AppShell({ children }: PropsWithChildren): ReactElement {
       <ThemeProvider value={navigationTheme}>
         <ThemeScope>
           <StatusBar style={night ? "light" : "dark"} />
-          {children}
+          <ServerData>{children}</ServerData>
           <OverlayHost />
         </ThemeScope>
       </ThemeProvider>

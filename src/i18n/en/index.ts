@@ -1,6 +1,8 @@
+import { backend } from "./backend";
 import { common } from "./common";
 import { importing } from "./importing";
 import { library } from "./library";
+import { planning } from "./planning";
 import { ride } from "./ride";
 import { settings } from "./settings";
 import { shell } from "./shell";
@@ -10,4 +12,18 @@ import { units } from "./units";
 import { voice } from "./voice";
 import { waypoints } from "./waypoints";
 
-export const en = { common, importing, library, ride, settings, shell, sos, speech, units, voice, waypoints } as const;
+export const en = {
+  backend,
+  common,
+  importing,
+  library,
+  planning,
+  ride,
+  settings,
+  shell,
+  sos,
+  speech,
+  units,
+  voice,
+  waypoints,
+} as const;
