@@ -4,13 +4,17 @@ import { basename } from "node:path";
 import { measureLine } from "@/lib/geo/polyline";
 import { refusalText } from "@/lib/gpx/gpx-error";
 import { checkFileSize } from "@/lib/gpx/limits";
-import { readGpx } from "@/lib/gpx/read-gpx";
+import { type GpxContent, readGpx } from "@/lib/gpx/read-gpx";
 
 const sum = (values: number[]): number => values.reduce((total, value) => total + value, 0);
 
-async function reportOn(file: string): Promise<object> {
+export async function importFile(file: string): Promise<GpxContent> {
   checkFileSize((await stat(file)).size);
-  const { lines, waypoints, warnings } = await readGpx(await readFile(file), basename(file));
+  return readGpx(await readFile(file), basename(file));
+}
+
+async function reportOn(file: string): Promise<object> {
+  const { lines, waypoints, warnings } = await importFile(file);
   const [tracks, routes] = ["track", "route"].map((wanted) =>
     lines.filter(({ kind }) => kind === wanted).map(({ line }) => measureLine(line)),
   );

@@ -2,10 +2,11 @@ import { PolylineBuilder } from "@/lib/geo/polyline-builder";
 import type { NewLine } from "@/lib/library/content";
 
 import { declaresStatute } from "./extensions";
-import { plainName, plainText } from "./plain-text";
+import { OWN_CREATOR, OWN_LABELS } from "./own-format";
+import { FOREIGN_LABELS, plainName } from "./plain-text";
 import { readTime } from "./read-time";
 import { readNumber, readPosition } from "./values";
-import { descendantsOf, type XmlElement } from "./xml-batch-reader";
+import { attributeOf, descendantsOf, type XmlElement } from "./xml-batch-reader";
 
 interface OpenLine extends Omit<NewLine, "line"> {
   points: PolylineBuilder;
@@ -20,6 +21,7 @@ export class GpxCollector {
   /** Read last, because a roadbook may state its units after them. */
   readonly waypoints: XmlElement[] = [];
   statute = false;
+  labels = FOREIGN_LABELS;
   skippedPoints = 0;
   /** The first time that could not be read. */
   unclearTime: string | null = null;
@@ -28,6 +30,10 @@ export class GpxCollector {
   take(elements: XmlElement[], parentName = ""): void {
     for (const element of elements) {
       switch (element.name) {
+        case "gpx":
+          if (attributeOf(element, "creator") === OWN_CREATOR) this.labels = OWN_LABELS;
+          this.take(element.children);
+          break;
         case "trk":
         case "rte":
           if (!element.resumed) this.startLine(element.name === "trk" ? "track" : "route");
@@ -68,9 +74,9 @@ export class GpxCollector {
 
   private takeLabel({ name, text }: XmlElement): void {
     if (!this.current) return;
-    if (name === "name") this.current.name = plainName(text);
-    else if (name === "desc") this.current.notes = plainText(text) || this.current.notes;
-    else if (name === "cmt") this.current.notes ||= plainText(text);
+    if (name === "name") this.current.name = this.labels.name(text);
+    else if (name === "desc") this.current.notes = this.labels.text(text) || this.current.notes;
+    else if (name === "cmt") this.current.notes ||= this.labels.text(text);
   }
 
   private takeWaypoint(wpt: XmlElement): void {

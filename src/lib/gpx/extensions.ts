@@ -1,6 +1,7 @@
 import { convertUnit } from "@/lib/units/quantity";
 import type { NewWaypoint } from "@/lib/library/content";
 
+import { OWN_NAMESPACE } from "./own-format";
 import { readNumber } from "./values";
 import { attributeOf, type XmlElement } from "./xml-batch-reader";
 
@@ -41,8 +42,15 @@ const readOpenRally: ExtensionReader = (extensions, statute) => {
   return hints;
 };
 
+const readOwn: ExtensionReader = (extensions) => {
+  const alert = extensions.find(({ name, namespace }) => name === "alert" && namespace === OWN_NAMESPACE);
+  if (!alert) return {};
+  const speedLimitKmh = firstPositive([attributeOf(alert, "speedlimitkmh")]) ?? null;
+  return { alertOn: attributeOf(alert, "on")?.toLowerCase() !== "false", speedLimitKmh };
+};
+
 /** A later reader overrules an earlier one. */
-const READERS: ExtensionReader[] = [readGarmin, readOpenRally];
+const READERS: ExtensionReader[] = [readGarmin, readOpenRally, readOwn];
 
 export function readAlertHints(extensions: XmlElement[], statute: boolean): AlertHints {
   return extensions.length === 0 ? {} : Object.assign({}, ...READERS.map((read) => read(extensions, statute)));

@@ -35,3 +35,11 @@ export function plainText(written: string): string {
 export function plainName(written: string): string {
   return plainText(written).replaceAll("\n", " ");
 }
+
+/** How a file's names and descriptions are read. */
+export interface LabelReader {
+  name(written: string): string;
+  text(written: string): string;
+}
+
+export const FOREIGN_LABELS: LabelReader = { name: plainName, text: plainText };

@@ -6,6 +6,7 @@ import type { LibraryContent, NewWaypoint } from "@/lib/library/content";
 
 import { planBatches } from "./batches";
 import { GpxCollector } from "./collector";
+import { withoutGpxEnding } from "./file-name";
 import { GpxError } from "./gpx-error";
 import { checkFileSize } from "./limits";
 import { readWaypoint } from "./read-waypoint";
@@ -64,14 +65,14 @@ export async function readGpx(bytes: Uint8Array, fileName: string, options: Read
 
   const waypoints: NewWaypoint[] = [];
   for (const [i, wpt] of found.waypoints.entries()) {
-    const waypoint = readWaypoint(wpt, found.statute);
+    const waypoint = readWaypoint(wpt, found.statute, found.labels);
     if (waypoint) waypoints.push(waypoint);
     else found.skippedPoints++;
     if (i % WAYPOINTS_PER_PAUSE === 0) await breathe();
   }
   if (found.lines.length + waypoints.length === 0) throw new GpxError(translator.t("importing.refused.empty"));
 
-  const fileTitle = fileName.replace(/(.)\.(gpx|xml)$/i, "$1");
+  const fileTitle = withoutGpxEnding(fileName);
   const lines = found.lines.map((line) => ({ ...line, name: line.name || fileTitle }));
   return { lines, waypoints, warnings: warningsOf(found, cutOff) };
 }

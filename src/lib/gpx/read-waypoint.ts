@@ -4,7 +4,7 @@ import { WAYPOINT_CATEGORIES, type WaypointCategory } from "@/types/library";
 
 import { readAlertHints } from "./extensions";
 import { categoryInWords, limitInName, SPEED_ALERT_NAME } from "./hazard-words";
-import { plainName, plainText } from "./plain-text";
+import { type LabelReader, plainName } from "./plain-text";
 import { readPosition } from "./values";
 import { descendantsOf, type XmlElement } from "./xml-batch-reader";
 
@@ -20,7 +20,7 @@ function categoryInLabels(name: string, type: string, symbol: string): WaypointC
 }
 
 /** Null when it has no valid position. */
-export function readWaypoint(wpt: XmlElement, statute: boolean): NewWaypoint | null {
+export function readWaypoint(wpt: XmlElement, statute: boolean, labels: LabelReader): NewWaypoint | null {
   const position = readPosition(wpt);
   if (!position) return null;
   const written = (tag: string): string => wpt.children.find((child) => child.name === tag)?.text ?? "";
@@ -30,18 +30,19 @@ export function readWaypoint(wpt: XmlElement, statute: boolean): NewWaypoint | n
   );
   const hints = readAlertHints(foreign, statute);
 
-  const name = plainName(written("name"));
+  const name = labels.name(written("name"));
   const category = hints.category ?? categoryInLabels(name, plainName(written("type")), plainName(written("sym")));
+  const { speedLimitKmh = limitInName(name) ?? null } = hints;
   return {
     ...position,
     name,
     category,
-    description: plainText(written("desc")) || plainText(written("cmt")),
+    description: labels.text(written("desc")) || labels.text(written("cmt")),
     alertRadiusM: Math.min(
       ALERT_RADIUS_M.max,
       Math.max(ALERT_RADIUS_M.min, hints.alertRadiusM ?? ALERT_RADIUS_M.default),
     ),
     alertOn: hints.alertOn ?? true,
-    speedLimitKmh: category === "speedLimit" ? (hints.speedLimitKmh ?? limitInName(name) ?? null) : null,
+    speedLimitKmh: category === "speedLimit" ? speedLimitKmh : null,
   };
 }
