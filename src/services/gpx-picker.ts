@@ -4,6 +4,8 @@ import { Platform } from "react-native";
 
 export interface IncomingFile {
   name: string;
+  /** Set for a file from another app, which the system may deliver twice. */
+  origin?: string;
   sizeBytes: number | null;
   read(): Promise<Uint8Array>;
 }

@@ -156,7 +156,12 @@ describe("the library", () => {
     await app.addSample();
     const list = vi.spyOn(storage.disk, "list").mockRejectedValue(new Error("Locked"));
     await restart();
-    expect(library()).toEqual({ trails: [], waypoints: [], problem: expect.stringContaining("could not be read") });
+    expect(library()).toEqual({
+      trails: [],
+      waypoints: [],
+      problem: expect.stringContaining("could not be read"),
+      retryable: true,
+    });
     list.mockRestore();
     await app.loadLibrary();
     expect(library()).toMatchObject({ trails: { length: 1 }, waypoints: { length: 6 }, problem: null });
@@ -166,6 +171,6 @@ describe("the library", () => {
     const { id } = await app.addSample();
     await storage.disk.write(`library/lines/${id}`, "damaged");
     await expect(app.loadLine(id)).rejects.toThrow();
-    expect(library()).toMatchObject({ trails: [], problem: expect.stringContaining("damaged") });
+    expect(library()).toMatchObject({ trails: [], problem: expect.stringContaining("damaged"), retryable: false });
   });
 });

@@ -49,6 +49,7 @@ export const useImportStore = create<ImportState>(() => IDLE);
 const { getState, setState } = useImportStore;
 
 const contents = new Map<string, GpxContent>();
+const origins = new Set<string>();
 let inTurn = createQueue();
 let cancellation = new AbortController();
 let reading = { done: 0, total: 0 };
@@ -96,8 +97,10 @@ async function readFile(file: IncomingFile, signal: AbortSignal): Promise<void> 
   setState({ phase: "review", progress: 1 });
 }
 
-/** Adds to an import under way. Never rejects: each file succeeds or fails alone, in its preview. */
-export async function startImport(files: IncomingFile[]): Promise<void> {
+/** Adds to an import under way, but no file twice. Never rejects: each file succeeds or fails alone, in its preview. */
+export async function startImport(incoming: IncomingFile[]): Promise<void> {
+  if (getState().phase === "idle") origins.clear();
+  const files = incoming.filter(({ origin }) => origin === undefined || (!origins.has(origin) && origins.add(origin)));
   if (files.length === 0) return;
   const { signal } = cancellation;
   reading.total += files.length;

@@ -17,13 +17,20 @@ interface LibraryState {
   waypoints: Waypoint[];
   /** Why part of the library is missing, in words fit to show. */
   problem: string | null;
+  /** Whether loading again may mend it. */
+  retryable: boolean;
 }
 
-type WaypointChange = Partial<Pick<Waypoint, "alertOn" | "alertRadiusM" | "visible">>;
+type WaypointChange = Partial<Pick<Waypoint, "name" | "alertOn" | "alertRadiusM" | "visible">>;
 
 const CACHED_LINES = 4;
 
-export const useLibraryStore = create<LibraryState>(() => ({ trails: [], waypoints: [], problem: null }));
+export const useLibraryStore = create<LibraryState>(() => ({
+  trails: [],
+  waypoints: [],
+  problem: null,
+  retryable: false,
+}));
 const { getState, setState } = useLibraryStore;
 
 type Part = "trails" | "waypoints";
@@ -52,7 +59,8 @@ async function loadOnce(part: Part, read: () => Promise<Partial<LibraryState>>):
     const failedBefore = failedReads;
     await read().then(setState, (error: unknown) => report(asLibraryError(error)));
     loads.set(part, failedReads === failedBefore ? "whole" : "failed");
-    if (![...loads.values()].includes("failed")) setState({ problem: lastingProblem });
+    const retryable = [...loads.values()].includes("failed");
+    setState(retryable ? { retryable } : { retryable, problem: lastingProblem });
   });
 }
 
@@ -118,6 +126,18 @@ export function updateTrail(id: string, change: TrailChange): Promise<void> {
   return inTurn(async () => {
     const changed = await files.updateTrail(id, change);
     setState(({ trails }) => ({ trails: trails.map((trail) => (trail.id === id ? changed : trail)) }));
+  });
+}
+
+/** Deletes a trail, waypoints, or both, with their files. */
+export function removeFromLibrary(trailId: string | null, waypoints: Waypoint[]): Promise<void> {
+  return inTurn(async () => {
+    await files.remove(trailId, waypoints);
+    const gone = new Set(waypoints.map(({ id }) => id));
+    if (gone.size > 0) setState({ waypoints: getState().waypoints.filter(({ id }) => !gone.has(id)) });
+    if (trailId === null) return;
+    recentLines.delete(trailId);
+    setState({ trails: trailsWithout(trailId) });
   });
 }
 

@@ -41,6 +41,8 @@ interface LineSummary {
   pointCount: number;
   segmentCount: number;
   bounds: GeoBox;
+  /** Its shape in about 100 characters, for a thumbnail. */
+  sketch: string;
   sourceFile: SourceFile | null;
   visible: boolean;
 }

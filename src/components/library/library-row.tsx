@@ -11,12 +11,22 @@ interface LibraryRowProps extends PropsWithChildren {
   name: string;
   picture: ReactNode;
   onOpen(): void;
+  /** For an item whose actions are not behind `onOpen`. */
+  onMore?(): void;
   visible: boolean;
   setVisible(visible: boolean): Promise<void>;
 }
 
 /** A plain surface, as glass on every row of a long list would cost frames. */
-export function LibraryRow({ name, picture, onOpen, visible, setVisible, children }: LibraryRowProps): ReactElement {
+export function LibraryRow({
+  name,
+  picture,
+  onOpen,
+  onMore,
+  visible,
+  setVisible,
+  children,
+}: LibraryRowProps): ReactElement {
   const { t } = useTranslation();
   const palette = usePalette();
   return (
@@ -34,6 +44,16 @@ export function LibraryRow({ name, picture, onOpen, visible, setVisible, childre
           {children}
         </View>
       </Pressable>
+      {onMore && (
+        <Pressable
+          role="button"
+          aria-label={t("library.more", { name })}
+          onPress={onMore}
+          className="w-11 items-center justify-center active:opacity-70"
+        >
+          <Icon name="ellipsis-horizontal" color={palette.muted} />
+        </Pressable>
+      )}
       <Pressable
         role="switch"
         aria-label={t("library.visible", { name })}

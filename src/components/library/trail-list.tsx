@@ -1,9 +1,10 @@
 import { FlashList } from "@shopify/flash-list";
-import { type ReactElement, useMemo, useState } from "react";
+import { type ReactElement, useMemo } from "react";
 
 import { useLibraryStore } from "@/store/library-store";
 import type { Trail } from "@/types/library";
 
+import { useOpenKey } from "./use-open-key";
 import { useShelfList } from "./use-shelf-list";
 import { TrailRow } from "./trail-row";
 import { TrailSheet } from "./trail-sheet";
@@ -11,7 +12,7 @@ import { TrailSheet } from "./trail-sheet";
 export function TrailList({ kind }: { kind: Trail["kind"] }): ReactElement {
   const all = useLibraryStore((library) => library.trails);
   const trails = useMemo(() => all.filter((trail) => trail.kind === kind), [all, kind]);
-  const [openId, setOpenId] = useState<string | null>(null);
+  const [openId, setOpenId] = useOpenKey();
   const open = trails.find((trail) => trail.id === openId);
   return (
     <>

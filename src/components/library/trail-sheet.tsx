@@ -1,5 +1,5 @@
 import { router } from "expo-router";
-import type { ReactElement } from "react";
+import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
@@ -9,14 +9,18 @@ import { Sheet } from "@/components/ui/sheet";
 import { attempt } from "@/hooks/attempt";
 import { useStartRide } from "@/hooks/use-start-ride";
 import { useUnits } from "@/hooks/use-units";
-import { writeNumber, writeQuantity } from "@/lib/units/format";
-import { shortLength, travelLength } from "@/lib/units/quantity";
 import { updateTrail } from "@/store/library-store";
-import { showOnMap } from "@/store/map-store";
+import { openOnMap } from "@/store/opened-store";
+import { exportTrail } from "@/tasks/library-actions";
 import { startPreview } from "@/tasks/preview-ride";
 import type { Trail } from "@/types/library";
 
+import { DeleteTrailSheet } from "./delete-trail-sheet";
+import { FigureGrid } from "./figure-grid";
+import { trailFigures } from "./figures";
 import { FileAlertsRow } from "./file-alerts-row";
+import { ItemActions } from "./item-actions";
+import { RenameSheet } from "./rename-sheet";
 import { trailOrigin } from "./trail-origin";
 import { TrailSketch } from "./trail-sketch";
 
@@ -24,12 +28,8 @@ export function TrailSheet({ trail, onClose }: { trail: Trail; onClose(): void }
   const { t } = useTranslation();
   const units = useUnits();
   const { follow } = useStartRide();
-  const figures = [
-    [t("library.trail.distance"), writeQuantity(travelLength(trail.distanceM, units))],
-    [t("library.trail.ascent"), writeQuantity(shortLength(trail.ascentM, units))],
-    [t("library.trail.points"), writeNumber(trail.pointCount)],
-    [t("library.trail.segments"), writeNumber(trail.segmentCount)],
-  ];
+  const [step, setStep] = useState<"rename" | "delete" | null>(null);
+  const back = (): void => setStep(null);
 
   const onMap = (action: (trailId: string) => unknown) => (): void => {
     onClose();
@@ -38,10 +38,14 @@ export function TrailSheet({ trail, onClose }: { trail: Trail; onClose(): void }
   };
 
   async function show(trailId: string): Promise<void> {
-    showOnMap({ bounds: trail.bounds });
+    openOnMap({ id: trailId, target: { bounds: trail.bounds } });
     if (!trail.visible) await updateTrail(trailId, { visible: true });
   }
 
+  if (step === "delete") return <DeleteTrailSheet trail={trail} onClose={back} />;
+  if (step === "rename") {
+    return <RenameSheet name={trail.name} rename={(name) => updateTrail(trail.id, { name })} onClose={back} />;
+  }
   return (
     <Sheet
       visible
@@ -72,17 +76,13 @@ export function TrailSheet({ trail, onClose }: { trail: Trail; onClose(): void }
     >
       <View className="flex-row items-center gap-4">
         <TrailSketch trail={trail} size={108} />
-        <View className="flex-1 flex-row flex-wrap gap-y-3">
-          {figures.map(([label, value]) => (
-            <View key={label} accessible aria-label={`${label}: ${value}`} className="min-w-[50%] pr-1">
-              <AppText variant="small" tone="muted">
-                {label}
-              </AppText>
-              <AppText variant="heading">{value}</AppText>
-            </View>
-          ))}
-        </View>
+        <FigureGrid figures={trailFigures(trail, units)} />
       </View>
+      <ItemActions
+        onRename={() => setStep("rename")}
+        onExport={() => exportTrail(trail)}
+        onDelete={() => setStep("delete")}
+      />
       {trail.notes !== "" && <AppText tone="muted">{trail.notes}</AppText>}
       {trail.sourceFile && <FileAlertsRow file={trail.sourceFile} />}
     </Sheet>

@@ -15,7 +15,7 @@ import type { Waypoint } from "@/types/library";
 import { IconFact } from "./icon-fact";
 import { LibraryRow } from "./library-row";
 
-export function WaypointRow({ waypoint }: { waypoint: Waypoint }): ReactElement {
+export function WaypointRow({ waypoint, onMore }: { waypoint: Waypoint; onMore(): void }): ReactElement {
   const { t } = useTranslation();
   const units = useUnits();
   const { id, category, speedLimitKmh, alertOn, alertRadiusM } = waypoint;
@@ -24,6 +24,7 @@ export function WaypointRow({ waypoint }: { waypoint: Waypoint }): ReactElement 
       name={waypointTitle(waypoint)}
       picture={<CategoryBadge category={category} />}
       onOpen={() => router.navigate({ pathname: "/waypoint", params: { id } })}
+      onMore={onMore}
       visible={waypoint.visible}
       setVisible={(visible) => updateWaypoints([id], { visible })}
     >

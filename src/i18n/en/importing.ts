@@ -17,9 +17,10 @@ export const importing = {
   fault: {
     damaged: "A library file was damaged and has been set aside. The rest of your library is safe.",
     newer: "Part of your library was saved by a newer version of this app. Update the app to see it.",
-    unreadable: "Part of your library could not be read. Nothing was changed. Restart the app to try again.",
+    unreadable: "Part of your library could not be read. Nothing was changed.",
     missing: "This item is no longer in your library.",
   },
+  sharedText: "Shared text",
   recoveredTrack: "Recovered track",
   sample: {
     name: "Sample trail (made up)",

@@ -1,5 +1,6 @@
 import { ALERT_RADIUS_M } from "@/constants/alerts";
-import { measureLine } from "@/lib/geo/polyline";
+import { type LineMeasures, measureLine } from "@/lib/geo/polyline";
+import { sketchOf } from "@/lib/sketch/sketch-path";
 import type { LatLon, Polyline } from "@/types/geo";
 import type { SourceFile, Track, Trail, Waypoint } from "@/types/library";
 
@@ -45,8 +46,13 @@ export function waypointWithDefaults(fields: LatLon & Partial<Waypoint>, id: str
   };
 }
 
+function summaryOf(line: Polyline): LineMeasures & { sketch: string } {
+  const measures = measureLine(line);
+  return { ...measures, sketch: sketchOf(line, measures.bounds) };
+}
+
 export function recordedTrack({ line, ...labels }: FinishedRecording): Track {
-  return { ...labels, ...measureLine(line), kind: "track", source: "recorded", sourceFile: null, visible: true };
+  return { ...labels, ...summaryOf(line), kind: "track", source: "recorded", sourceFile: null, visible: true };
 }
 
 export function importedTrail(
@@ -55,7 +61,7 @@ export function importedTrail(
   createdAt: number,
   sourceFile: SourceFile,
 ): Trail {
-  const summary = { id, createdAt, ...labels, ...measureLine(line), sourceFile, visible: true };
+  const summary = { id, createdAt, ...labels, ...summaryOf(line), sourceFile, visible: true };
   return kind === "track" ? { ...summary, kind, source: "imported" } : { ...summary, kind };
 }
 

@@ -191,6 +191,36 @@ describe.each([
   });
 });
 
+describe("deleting a trail with its waypoints", () => {
+  async function withPhoto() {
+    const { phone, library, old } = await stocked();
+    const waypoints = old.waypoints.map((kept) => ({ ...kept, photoFile: "media/photo.jpg" }));
+    await phone.disk.write("media/photo.jpg", "JPEG");
+    await library.saveWaypoints(waypoints);
+    const remove = (options) => phone.open(options).remove(old.trails[1].id, waypoints);
+    const state = async () => [...(await phone.survey()), phone.disk.files.size];
+    return { phone, remove, state };
+  }
+  const AFTER = ["Old route true", "Ride of 4 true", 4];
+
+  it("is whole or absent, photo included, after a kill at each write", async () => {
+    for (let failAt = 0; ; failAt++) {
+      const { phone, remove, state } = await withPhoto();
+      const before = await state();
+      await remove({ failAt, killed: true }).catch(() => {});
+      expect(await state()).toEqual(failAt === 0 ? before : AFTER);
+      expect(phone.faults).toEqual([]);
+      if (!phone.tripped) return expect(failAt).toBeGreaterThan(4);
+    }
+  });
+
+  it("works on a full disk", async () => {
+    const { remove, state } = await withPhoto();
+    await remove({ failAt: 0 });
+    expect(await state()).toEqual(AFTER);
+  });
+});
+
 it("changes no file when the disk fills during an edit of several", async () => {
   const { phone, library, old } = await stocked();
   const added = await library.addImport(content("New"), "new.gpx");

@@ -7,7 +7,7 @@ import {
   recordedTrack,
   waypointWithDefaults,
 } from "@/lib/library/content";
-import { asLibraryError, LibraryError } from "@/lib/library/library-error";
+import { LibraryError } from "@/lib/library/library-error";
 import { sealLine, unsealLine } from "@/lib/library/line-file";
 import { sealJson, unsealJson } from "@/lib/library/sealed-file";
 import type { Disk, KeyValues } from "@/services/storage/disk";
@@ -41,7 +41,7 @@ export class LibraryFiles {
     private readonly disk: Disk,
     keyValues: KeyValues,
     private readonly newId: () => string,
-    private readonly onFault: (error: LibraryError) => void = () => {},
+    onFault: (error: LibraryError) => void = () => {},
   ) {
     this.folder = new LibraryFolder(disk, newId, onFault);
     this.index = new TrailIndex(keyValues);
@@ -52,7 +52,7 @@ export class LibraryFiles {
     return this.inTurn(async () => {
       await this.folder.discardUnfinished();
       const indexed = new Map((await this.index.read())?.map((trail) => [trail.id, trail]));
-      const found = await this.readEach(await this.folder.list("lines"), async ({ id, draftOnly }) => {
+      const found = await this.folder.readEach(await this.folder.list("lines"), async ({ id, draftOnly }) => {
         if (draftOnly && !(await this.readLine(id))) return null;
         return indexed.get(id) ?? (await this.readTrail(id));
       });
@@ -68,7 +68,7 @@ export class LibraryFiles {
     return this.inTurn(async () => {
       await this.folder.discardUnfinished();
       const files = await this.folder.list("waypoints");
-      return (await this.readEach(files, ({ id }) => this.readWaypoints(pathOn("waypoints", id)))).flat();
+      return (await this.folder.readEach(files, ({ id }) => this.readWaypoints(pathOn("waypoints", id)))).flat();
     });
   }
 
@@ -148,18 +148,21 @@ export class LibraryFiles {
     });
   }
 
-  /** A file that can't be read is reported, and costs none of the others. */
-  private async readEach<File, Value>(files: File[], read: (file: File) => Promise<Value | null>): Promise<Value[]> {
-    const values: Value[] = [];
-    for (const file of files) {
-      try {
-        const value = await read(file);
-        if (value !== null) values.push(value);
-      } catch (error) {
-        this.onFault(asLibraryError(error));
+  /** Deletes a trail, waypoints, or both, with their photos and clips. */
+  remove(trailId: string | null, waypoints: Waypoint[]): Promise<void> {
+    return this.inTurn(async () => {
+      const gone = new Set(waypoints.map(({ id }) => id));
+      const paths = trailId === null ? [] : [pathOn("lines", trailId), pathOn("trails", trailId)];
+      const edits: [string, Uint8Array][] = [];
+      for (const path of new Set(waypoints.map(waypointPath))) {
+        const kept = (await this.readWaypoints(path))?.filter(({ id }) => !gone.has(id)) ?? [];
+        if (kept.length > 0) edits.push([path, sealJson(kept)]);
+        else paths.push(path);
       }
-    }
-    return values;
+      const media = waypoints.flatMap(({ photoFile, audioFile }) => [photoFile ?? [], audioFile ?? []].flat());
+      await this.folder.replace(edits);
+      await this.folder.removeTogether([...paths, ...media]);
+    });
   }
 
   private readLine(id: string): Promise<Polyline | null> {

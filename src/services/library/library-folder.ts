@@ -9,7 +9,7 @@ export const pathOn = (shelf: Shelf, id: string): string => `library/${shelf}/${
 
 /** Keeps the library's files whole through kills, failed writes and damage. It knows nothing of what they hold. */
 export class LibraryFolder {
-  /** Files of unfinished imports that could not be removed yet. They do not count. */
+  /** Files of unfinished imports and deletions that could not be removed yet. They do not count. */
   private readonly disowned = new Set<string>();
 
   constructor(
@@ -41,6 +41,20 @@ export class LibraryFolder {
     }
   }
 
+  /** A file that can't be read is reported, and costs none of the others. */
+  async readEach<File, Value>(files: File[], read: (file: File) => Promise<Value | null>): Promise<Value[]> {
+    const values: Value[] = [];
+    for (const file of files) {
+      try {
+        const value = await read(file);
+        if (value !== null) values.push(value);
+      } catch (error) {
+        this.onFault(asLibraryError(error));
+      }
+    }
+    return values;
+  }
+
   /** Writes every draft before it replaces any file, so that a full disk changes none of them. */
   async replace(files: [path: string, content: Uint8Array][]): Promise<void> {
     try {
@@ -65,7 +79,21 @@ export class LibraryFolder {
     }
   }
 
-  /** Clears away what a kill left of an import. Call it before listing a shelf. */
+  /** Removes files all together: once a list on disk disowns them, the next start finishes what a kill has left. */
+  async removeTogether(files: string[]): Promise<void> {
+    // A draft left alone would be taken for its file.
+    const paths = files.flatMap((path) => [path + DRAFT_SUFFIX, path]);
+    const listPath = pathOn("unfinished", this.newId());
+    try {
+      await this.disk.write(listPath, sealJson(paths));
+    } catch {
+      // On a full disk, deleting is the way out, so it goes ahead with no list.
+      for (const path of paths) await this.disk.remove(path);
+    }
+    await this.discard(listPath, paths);
+  }
+
+  /** Clears away what a kill left of an import or a deletion. Call it before listing a shelf. */
   async discardUnfinished(): Promise<void> {
     for (const { id } of await this.list("unfinished")) {
       const listPath = pathOn("unfinished", id);

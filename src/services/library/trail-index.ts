@@ -18,6 +18,7 @@ const summary = z.object({
   pointCount: z.number(),
   segmentCount: z.number(),
   bounds: z.tuple([z.number(), z.number(), z.number(), z.number()]),
+  sketch: z.string(),
   sourceFile: z.object({ id: z.string(), name: z.string() }).nullable(),
   visible: z.boolean(),
 });
