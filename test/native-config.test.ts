@@ -9,6 +9,7 @@ import { expo } from "./expo-cli";
 let infoPlist: Record<string, unknown>;
 let declared: Record<string, string>[];
 let config: string;
+let filters: Record<"action" | "category" | "data", { $: Record<string, string> }[]>[];
 
 const nameOf = (entry: Record<string, string>) => entry["android:name"].replace("android.permission.", "");
 
@@ -16,6 +17,7 @@ beforeAll(async () => {
   config = await expo("config", "--type", "introspect", "--json");
   const { ios, android } = JSON.parse(config)._internal.modResults;
   infoPlist = ios.infoPlist;
+  filters = android.manifest.manifest.application[0].activity[0]["intent-filter"];
   declared = android.manifest.manifest["uses-permission"].map((entry: { $: object }) => entry.$);
 }, 120_000);
 
@@ -63,6 +65,38 @@ describe("Info.plist", () => {
       NSMicrophoneUsageDescription: permissions.microphone,
     });
     expect(JSON.stringify(infoPlist)).not.toContain("Allow $(PRODUCT_NAME)");
+  });
+});
+
+describe("GPX files from other apps", () => {
+  const TYPES = ["application/gpx+xml", "application/gpx", "application/xml", "text/xml", "application/octet-stream"];
+
+  test.each([
+    ["VIEW", ["content", "file", ...TYPES]],
+    ["SEND", TYPES],
+    ["SEND_MULTIPLE", TYPES],
+  ])("reach Android by %s under each type that senders use, whatever their path", (wanted, values) => {
+    const taken = filters
+      .filter(({ action }) => action[0].$["android:name"] === `android.intent.action.${wanted}`)
+      .filter(({ category }) => category[0].$["android:name"] === "android.intent.category.DEFAULT")
+      .map(({ data }) => data.flatMap(({ $ }) => Object.values($)));
+    expect(taken).toContainEqual(values);
+  });
+
+  test("reach iOS as a copy, and through a share extension that takes several files", () => {
+    expect(infoPlist).toMatchObject({
+      UTImportedTypeDeclarations: [
+        {
+          UTTypeIdentifier: "com.topografix.gpx",
+          UTTypeConformsTo: ["public.xml"],
+          UTTypeTagSpecification: { "public.filename-extension": ["gpx"] },
+        },
+      ],
+      CFBundleDocumentTypes: [{ LSItemContentTypes: ["com.topografix.gpx", "public.xml"] }],
+      LSSupportsOpeningDocumentsInPlace: false,
+      ExpoShareIntoAppGroupId: "group.com.offroadgps.app",
+    });
+    expect(config).toContain('"supportsFileWithMaxCount":100');
   });
 });
 
