@@ -2,6 +2,7 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { useShallow } from "zustand/react/shallow";
 
+import { OpenedBanner } from "@/components/library/opened-banner";
 import { attempt } from "@/hooks/attempt";
 import { useStartRide } from "@/hooks/use-start-ride";
 import { useUnits } from "@/hooks/use-units";
@@ -78,6 +79,7 @@ export function RideBanners(): ReactElement {
         <Banner look="alarm" icon="save" title={t("ride.banner.disk")} body={t("ride.banner.diskBody")} />
       )}
       {killed && <Banner look="gold" icon="pause" title={t("ride.banner.killed")} body={t("ride.banner.killedBody")} />}
+      <OpenedBanner />
     </>
   );
 }
