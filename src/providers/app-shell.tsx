@@ -1,4 +1,4 @@
-import { DarkTheme, DefaultTheme, ThemeProvider } from "expo-router";
+import { DarkTheme, DefaultTheme, router, ThemeProvider } from "expo-router";
 import { StatusBar } from "expo-status-bar";
 import { setBackgroundColorAsync } from "expo-system-ui";
 import { type PropsWithChildren, type ReactElement, useEffect, useMemo } from "react";
@@ -11,6 +11,7 @@ import { translator } from "@/i18n/translator";
 import { receiveNotices } from "@/services/notifier";
 import { followConnection } from "@/store/network-store";
 import { showToast } from "@/store/toast-store";
+import { receiveSentFiles } from "@/tasks/open-in";
 
 import { ServerData } from "./server-data";
 
@@ -25,6 +26,7 @@ export function AppShell({ children }: PropsWithChildren): ReactElement {
 
   useEffect(() => receiveNotices(showToast), []);
   useEffect(() => followConnection(), []);
+  useEffect(() => receiveSentFiles(() => router.navigate("/library")), []);
   // The window shows behind the keyboard and between screens, and must not flash white at night.
   useEffect(() => void setBackgroundColorAsync(background), [background]);
 
