@@ -8,6 +8,9 @@ import { version } from "./package.json";
 import { permissions } from "./src/i18n/en/permissions";
 
 const APP_ID = "com.offroadgps.app";
+const GPX_UTI = "com.topografix.gpx";
+/** Senders label GPX files with any of these, and often give no extension, so the content decides. */
+const GPX_TYPES = ["application/gpx+xml", "application/gpx", "application/xml", "text/xml", "application/octet-stream"];
 const SPLASH_BACKGROUND = "#0c0a09";
 
 /** expo-image-picker won't open the camera without this on Android 9 and older, so it is kept for those alone. */
@@ -28,10 +31,39 @@ const config: ExpoConfig = {
   orientation: "portrait",
   userInterfaceStyle: "automatic",
   icon: "./assets/images/icon.png",
-  ios: { bundleIdentifier: APP_ID },
+  ios: {
+    bundleIdentifier: APP_ID,
+    infoPlist: {
+      UTImportedTypeDeclarations: [
+        {
+          UTTypeIdentifier: GPX_UTI,
+          UTTypeDescription: "GPX",
+          UTTypeConformsTo: ["public.xml"],
+          UTTypeTagSpecification: { "public.filename-extension": ["gpx"], "public.mime-type": ["application/gpx+xml"] },
+        },
+      ],
+      // Another app may have claimed the extension under a type of its own, which will still be XML.
+      CFBundleDocumentTypes: [
+        {
+          CFBundleTypeName: "GPX",
+          CFBundleTypeRole: "Viewer",
+          LSHandlerRank: "Alternate",
+          LSItemContentTypes: [GPX_UTI, "public.xml"],
+        },
+      ],
+      LSSupportsOpeningDocumentsInPlace: false,
+    },
+  },
   android: {
     package: APP_ID,
     adaptiveIcon: { foregroundImage: "./assets/images/adaptive-icon.png", backgroundColor: SPLASH_BACKGROUND },
+    intentFilters: [
+      {
+        action: "VIEW",
+        category: ["DEFAULT"],
+        data: [{ scheme: "content" }, { scheme: "file" }, ...GPX_TYPES.map((mimeType) => ({ mimeType }))],
+      },
+    ],
     predictiveBackGestureEnabled: false,
     softwareKeyboardLayoutMode: "resize",
     permissions: [
@@ -64,6 +96,14 @@ const config: ExpoConfig = {
         isIosBackgroundLocationEnabled: true,
         isAndroidBackgroundLocationEnabled: true,
         isAndroidForegroundServiceEnabled: true,
+      },
+    ],
+    [
+      "expo-sharing",
+      {
+        // Files of several types are shared together as "application/*" or "*/*", which these match too.
+        android: { enabled: true, singleShareMimeTypes: GPX_TYPES, multipleShareMimeTypes: GPX_TYPES },
+        ios: { enabled: true, appGroupId: `group.${APP_ID}`, activationRule: { supportsFileWithMaxCount: 100 } },
       },
     ],
     ["expo-audio", { microphonePermission: permissions.microphone, enableBackgroundPlayback: true }],
