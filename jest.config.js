@@ -12,6 +12,7 @@ const FAKES = {
   "expo-location": "expo-location.ts",
   "expo-network": "expo-network.ts",
   "expo-sms": "expo-sms.ts",
+  "expo-sharing": "expo-sharing.ts",
   "expo-speech": "expo-speech.ts",
   "expo-task-manager": "expo-task-manager.ts",
 };
