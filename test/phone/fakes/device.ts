@@ -102,6 +102,11 @@ export function newDevice() {
     locale: "en-GB",
     /** What the next picker returns. None is Cancel. */
     picked: [] as { name: string; uri: string }[],
+    /** The last URL that the system opened the app with. */
+    linkingUrl: null as string | null,
+    sharedIn: [] as { value: string; shareType: "file" | "text" | "url"; name?: string }[],
+    sharedOut: [] as { uri: string; mimeType?: string; text: string }[],
+    linksContacted: [] as string[],
     cameraAllowed: true,
     intents: [] as { action: string; data?: string }[],
   };
