@@ -21,7 +21,7 @@ interface LibraryState {
   retryable: boolean;
 }
 
-type WaypointChange = Partial<Pick<Waypoint, "name" | "alertOn" | "alertRadiusM" | "visible">>;
+type WaypointChange = Partial<Pick<Waypoint, "name" | "alertOn" | "alertRadiusM" | "audioFile" | "visible">>;
 
 const CACHED_LINES = 4;
 

@@ -6,6 +6,7 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { OfflineBanner } from "@/components/navigation/offline-banner";
 import { DrawerButton } from "@/components/navigation/side-drawer";
 import { RoundButton } from "@/components/ui/round-button";
+import { VoiceButton } from "@/components/voice/voice-button";
 import { useStartRide } from "@/hooks/use-start-ride";
 import { useTabBarInset } from "@/hooks/use-tab-bar-inset";
 import { setClearance, trackRider } from "@/store/map-store";
@@ -100,6 +101,7 @@ export function RideOverlay(): ReactElement {
             <RoundButton look="map" active icon="radio-button-on" label={t("ride.record.start")} onPress={record} />
           )}
           <View pointerEvents="none" className="flex-1" />
+          {!previewing && <VoiceButton />}
           {!previewing && <MarkHereButton />}
           <CameraButton />
         </View>

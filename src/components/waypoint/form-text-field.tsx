@@ -1,15 +1,18 @@
 import type { ComponentProps, ReactElement } from "react";
-import { type Control, useController } from "react-hook-form";
+import { type Control, type FieldPathByValue, type FieldValues, useController } from "react-hook-form";
 
 import { TextField } from "@/components/ui/text-field";
-import type { WaypointEdit, WaypointFields } from "@/lib/waypoint/waypoint-form";
 
-interface FormTextFieldProps extends ComponentProps<typeof TextField> {
-  control: Control<WaypointFields, unknown, WaypointEdit>;
-  name: "name" | "description" | "limit";
+interface FormTextFieldProps<Fields extends FieldValues, Checked> extends ComponentProps<typeof TextField> {
+  control: Control<Fields, unknown, Checked>;
+  name: FieldPathByValue<Fields, string>;
 }
 
-export function FormTextField({ control, name, ...props }: FormTextFieldProps): ReactElement {
+export function FormTextField<Fields extends FieldValues, Checked>({
+  control,
+  name,
+  ...props
+}: FormTextFieldProps<Fields, Checked>): ReactElement {
   const {
     field: { ref, value, onChange, onBlur },
     fieldState: { error },

@@ -7,6 +7,7 @@ import { Button } from "@/components/ui/button";
 import { FrostedCard } from "@/components/ui/frosted-card";
 import { leaveScreen, Screen } from "@/components/ui/screen";
 import { ToggleRow } from "@/components/ui/toggle-row";
+import { VoiceNotePlayer } from "@/components/voice/voice-note-player";
 import { attempt } from "@/hooks/attempt";
 import { useLeaveGuard } from "@/hooks/use-leave-guard";
 import { useUnits } from "@/hooks/use-units";
@@ -44,6 +45,7 @@ export function WaypointEditor({ title, original }: { title: string; original: W
       title={title}
       footer={<Button large icon="checkmark" label={t("common.save")} busy={formState.isSubmitting} onPress={save} />}
     >
+      {original.audioFile !== null && <VoiceNotePlayer audioFile={original.audioFile} />}
       <Controller
         control={control}
         name="category"

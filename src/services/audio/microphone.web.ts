@@ -1,0 +1,40 @@
+import type { Microphone } from "./microphone-types";
+
+const open = (): Promise<MediaStream> => navigator.mediaDevices.getUserMedia({ audio: true });
+
+function close(stream: MediaStream): void {
+  for (const track of stream.getTracks()) track.stop();
+}
+
+export const microphone: Microphone = {
+  async allowed() {
+    if ((await navigator.permissions.query({ name: "microphone" })).state === "granted") return true;
+    try {
+      close(await open());
+      return true;
+    } catch (error) {
+      if (error instanceof DOMException && error.name === "NotAllowedError") return false;
+      throw error;
+    }
+  },
+
+  async capture({ maxSec, stopped, onStart }) {
+    const stream = await open();
+    let limit: ReturnType<typeof setTimeout> | undefined;
+    try {
+      const recorder = new MediaRecorder(stream);
+      const recorded = new Promise<Blob>((resolve) => (recorder.ondataavailable = ({ data }) => resolve(data)));
+      recorder.start();
+      onStart();
+      // A browser keeps the timers of a page that is recording.
+      limit = setTimeout(() => recorder.stop(), maxSec * 1000);
+      void stopped.then(() => recorder.stop());
+
+      const blob = await recorded;
+      return blob.size === 0 ? null : { uri: URL.createObjectURL(blob), extension: blob.type.split(/[/;]/)[1] };
+    } finally {
+      clearTimeout(limit);
+      close(stream);
+    }
+  },
+};
