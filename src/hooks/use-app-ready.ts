@@ -1,8 +1,10 @@
 import { useFonts } from "expo-font";
 import { useEffect, useState } from "react";
 
+import { translator } from "@/i18n/translator";
 import { loadLayers } from "@/store/layers-store";
 import { loadLibrary } from "@/store/library-store";
+import { loadSosSetup } from "@/store/sos-store";
 import { loadVehicle } from "@/store/vehicle-store";
 import { bootRide } from "@/tasks/ride-control";
 import { TYPEFACES } from "@/theme/typefaces";
@@ -15,9 +17,13 @@ export function useAppReady(): boolean {
   const [storesLoaded, setStoresLoaded] = useState(false);
 
   useEffect(() => {
-    void Promise.all([attempt(bootRide()), loadLibrary(), attempt(loadLayers()), attempt(loadVehicle())]).then(() =>
-      setStoresLoaded(true),
-    );
+    void Promise.all([
+      attempt(bootRide()),
+      loadLibrary(),
+      attempt(loadSosSetup(), translator.t("sos.contacts.unreadable")),
+      attempt(loadLayers()),
+      attempt(loadVehicle()),
+    ]).then(() => setStoresLoaded(true));
   }, []);
 
   return storesLoaded && (fontsLoaded || fontError !== null);
