@@ -19,6 +19,7 @@ export default function MainTabs(): ReactElement {
     <Tabs tabBar={(bar) => <PillTabBar {...bar} />} screenOptions={{ headerShown: false }}>
       <Tabs.Screen name="index" options={tab(t("common.tabs.map"), "map", "map-outline")} />
       <Tabs.Screen name="library" options={tab(t("common.tabs.library"), "albums", "albums-outline")} />
+      <Tabs.Screen name="settings" options={tab(t("settings.title"), "settings", "settings-outline")} />
     </Tabs>
   );
 }

@@ -13,7 +13,6 @@ export const settings = {
     title: "Off-track alert",
     hint: "Sounds after 10 seconds further than this from the track.",
     label: "Distance from the track",
-    presets: "Common distances",
     range: "Enter a distance from {{min}} to {{max}}.",
   },
 } as const;

@@ -5,6 +5,7 @@ import { parseTypedNumber } from "@/lib/units/parse-number";
 import { convertUnit, type Unit, UNITS_OF } from "@/lib/units/quantity";
 import type { Units } from "@/types/settings";
 
+const OFF_TRACK_M = { min: 10, max: 2000 };
 const LIMIT_KMH = { min: 2, max: 300 };
 
 /** A number that is stored in one unit and typed in the rider's. */
@@ -22,7 +23,7 @@ function measure(
   storedUnit: Unit,
   unit: Unit,
   { min, max }: { min: number; max: number },
-  adviceKey: "waypoints.radius.range" | "waypoints.editor.limitRange",
+  adviceKey: "waypoints.radius.range" | "waypoints.editor.limitRange" | "settings.offTrack.range",
 ): Measure {
   const shown = (stored: number): number => Math.round(convertUnit(stored, storedUnit, unit));
   const write = (stored: number | null): string => (stored === null ? "" : String(shown(stored)));
@@ -43,6 +44,10 @@ function measure(
 
 export function radiusMeasure(units: Units): Measure {
   return measure("m", UNITS_OF[units].short, ALERT_RADIUS_M, "waypoints.radius.range");
+}
+
+export function offTrackMeasure(units: Units): Measure {
+  return measure("m", UNITS_OF[units].short, OFF_TRACK_M, "settings.offTrack.range");
 }
 
 export function limitMeasure(units: Units): Measure {
