@@ -1,8 +1,10 @@
+import { usePathname } from "expo-router";
 import { type ReactElement, useEffect } from "react";
 import { AccessibilityInfo, Pressable, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import type { Notice } from "@/services/notifier";
+import { useMapStore } from "@/store/map-store";
 import { dismissToast, useToastStore } from "@/store/toast-store";
 import { FLOATING_SHADOW } from "@/theme/metrics";
 import { FIXED_COLORS } from "@/theme/palette";
@@ -47,9 +49,15 @@ function Toast({ id, title, body }: Notice & { id: number }): ReactElement {
 
 export function ToastHost(): ReactElement {
   const toasts = useToastStore((store) => store.toasts);
-  const top = useSafeAreaInsets().top + 12;
+  const { top } = useSafeAreaInsets();
+  const clearance = useMapStore((map) => map.clearance);
+  // On the map a toast keeps to the clear part: under the hazard card and the banners, and beside SOS.
+  const place =
+    usePathname() === "/" && clearance
+      ? { top: clearance.top, paddingLeft: 8, paddingRight: 72 }
+      : { top: top + 12, paddingLeft: 16, paddingRight: 16 };
   return (
-    <View pointerEvents="box-none" className="absolute w-full max-w-2xl gap-2 self-center px-4" style={{ top }}>
+    <View pointerEvents="box-none" className="absolute w-full max-w-xl gap-2 self-center" style={place}>
       {toasts.map((toast) => (
         <Toast key={toast.id} {...toast} />
       ))}
