@@ -1,6 +1,6 @@
 jest.mock("react-native/Libraries/AppState/AppState", () => jest.requireActual("../fakes/app-state"));
 jest.mock("react-native/Libraries/Vibration/Vibration", () => jest.requireActual("../fakes/vibration"));
-jest.mock("expo-linking/build/ExpoLinking", () => jest.requireActual("../fakes/linking-module"));
+jest.mock("../../../node_modules/expo-linking/build/ExpoLinking", () => jest.requireActual("../fakes/linking-module"));
 jest.mock("react-native-worklets", () => jest.requireActual("react-native-worklets/src/mock"));
 jest.mock("react-native-reanimated", () => jest.requireActual("react-native-reanimated/mock"));
 jest.mock(
