@@ -31,7 +31,10 @@ export interface App {
 export async function openApp({ path = "/", position, night = false }: AppOptions = {}): Promise<App> {
   const appUrl = new URL(inject("appUrl"));
   const faults: string[] = [];
-  const browser = await chromium.launch({ executablePath: inject("chromiumPath") });
+  const browser = await chromium.launch({
+    executablePath: inject("chromiumPath"),
+    args: ["--use-fake-device-for-media-stream"],
+  });
   onTestFinished(async () => {
     await browser.close();
     expect(faults).toEqual([]);

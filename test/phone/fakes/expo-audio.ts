@@ -1,9 +1,15 @@
 import { setImmediate } from "node:timers";
 
+import { AudioRecorder, microphonePermission } from "./audio-recorder";
 import { type AudioMode, behave, device, isAndroid, modeIsAudible, nativeCalls, type Playing } from "./device";
 
 const native = nativeCalls();
 const own = device.process;
+
+export const AudioModule = { AudioRecorder };
+export const RecordingPresets = { HIGH_QUALITY: { sampleRate: 44_100, android: {}, ios: {} } };
+export const getRecordingPermissionsAsync = microphonePermission;
+export const requestRecordingPermissionsAsync = microphonePermission;
 
 function deactivate() {
   own.audioActive = false;
@@ -16,6 +22,7 @@ export function setAudioModeAsync(mode: Partial<AudioMode>) {
   device.audioLog.push(mode.allowsRecording ? "mode recording" : "mode playback");
   return native(() =>
     behave(device.audioSession, () => {
+      if (!isAndroid && !mode.allowsRecording) for (const recorder of [...own.recorders]) recorder.halt();
       // The whole mode is replaced: nothing of the last one is kept.
       own.audioMode = {
         playsInSilentMode: mode.playsInSilentMode ?? isAndroid,

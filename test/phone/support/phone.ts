@@ -83,10 +83,10 @@ export const phone = {
     await settle();
   },
 
-  /** Moves the clock and runs no timer. Players report their progress, as they do natively. */
+  /** Moves the clock and runs no timer. Players and recorders move on, as they do natively. */
   async pass(ms: number) {
     jest.setSystemTime(Date.now() + ms);
-    for (const sound of [...device.process.playing]) sound.progress();
+    for (const sound of [...device.process.playing, ...device.process.recorders]) sound.progress();
     await settle();
   },
 
