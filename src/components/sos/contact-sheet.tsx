@@ -4,8 +4,8 @@ import { useForm } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 
 import { Button } from "@/components/ui/button";
+import { FormTextField } from "@/components/ui/form-text-field";
 import { Sheet } from "@/components/ui/sheet";
-import { FormTextField } from "@/components/waypoint/form-text-field";
 import { attempt } from "@/hooks/attempt";
 import { confirmDiscard } from "@/hooks/use-leave-guard";
 import { writePhoneNumber } from "@/lib/phone/phone-number";

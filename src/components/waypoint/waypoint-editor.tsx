@@ -4,6 +4,7 @@ import { Controller, useForm, useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 
 import { Button } from "@/components/ui/button";
+import { FormTextField } from "@/components/ui/form-text-field";
 import { FrostedCard } from "@/components/ui/frosted-card";
 import { leaveScreen, Screen } from "@/components/ui/screen";
 import { ToggleRow } from "@/components/ui/toggle-row";
@@ -18,7 +19,6 @@ import { playWaypointAlert } from "@/tasks/sound-check";
 import type { Waypoint } from "@/types/library";
 
 import { CategoryGrid } from "./category-grid";
-import { FormTextField } from "./form-text-field";
 import { PhotoField } from "./photo-field";
 import { RadiusField } from "./radius-field";
 

@@ -1,7 +1,7 @@
 import type { ComponentProps, ReactElement } from "react";
 import { type Control, type FieldPathByValue, type FieldValues, useController } from "react-hook-form";
 
-import { TextField } from "@/components/ui/text-field";
+import { TextField } from "./text-field";
 
 interface FormTextFieldProps<Fields extends FieldValues, Checked> extends ComponentProps<typeof TextField> {
   control: Control<Fields, unknown, Checked>;
