@@ -40,14 +40,16 @@ const GARMIN_SYMBOLS: Partial<Record<WaypointCategory, string>> = {
 };
 
 // It escapes nothing, so that "#text" can carry XML that was built a batch at a time. Text goes through `label`.
-const builder = new XmlBuilder({
+const OPTIONS = {
   ignoreAttributes: false,
   attributeNamePrefix: "$",
   suppressBooleanAttributes: false,
   suppressEmptyNode: true,
   processEntities: false,
+  // Missing from its types. It spares building a path for each element.
   jPath: false,
-});
+};
+const builder = new XmlBuilder(OPTIONS);
 
 const label = (text: string): string | undefined => writeLiteral(text) || undefined;
 
