@@ -1,0 +1,58 @@
+import { openApp } from "./support/open-app";
+import { phone } from "./support/phone";
+
+const track = (name: string) =>
+  `<trk><name>${name}</name><trkseg><trkpt lat="38.5" lon="-109.5"/><trkpt lat="38.51" lon="-109.5"/></trkseg></trk>`;
+const WAYPOINTS = ["Creek", "Gate"].map((name) => `<wpt lat="38.504" lon="-109.5"><name>${name}</name></wpt>`).join("");
+const stored = () => [...phone.device.files.keys()].filter((path) => path.includes("/library/"));
+
+async function withImport(body: string) {
+  const app = await openApp("/library");
+  phone.pick("mesa.gpx", `<gpx>${body}</gpx>`);
+  await app.press("Import GPX");
+  await app.press("Import 1 file");
+  return app;
+}
+
+beforeEach(() => phone.reset());
+
+test("a followed track is renamed, shared with its waypoints, and deleted while they stay", async () => {
+  const app = await withImport(WAYPOINTS + track("Mesa"));
+  for (const label of ["Mesa", "Follow", "Start following", "Library"]) await app.press(label);
+  await app.press("Mesa");
+  await app.press("Rename");
+  await app.type("Name", "Up/<b>down");
+  await app.press("Save");
+  await app.press("Export or share");
+  expect(phone.device.sharedOut).toEqual([
+    {
+      uri: "file:///cache/export/Up b down.gpx",
+      mimeType: "application/gpx+xml",
+      text: expect.stringMatching(/Creek.*Gate.*<trk><name>Up\/&lt;b&gt;down</),
+    },
+  ]);
+
+  await app.press("Delete");
+  app.screen.getByText(/Following will stop/);
+  await app.press("Delete track");
+  expect(jest.requireActual("@/store/ride-store").useRideStore.getState().live.followed).toBeNull();
+  expect(stored()).toEqual([expect.stringContaining("/waypoints/")]);
+});
+
+test("a file's waypoints are offered for deletion only with the last of its tracks", async () => {
+  const app = await withImport(WAYPOINTS + track("One") + track("Two"));
+  for (const label of ["One", "Delete"]) await app.press(label);
+  app.screen.getByText(/^Its waypoints stay/);
+  for (const label of ["Delete track", "Two", "Delete", "Delete its 2 waypoints too", "Delete track"])
+    await app.press(label);
+  expect(stored()).toEqual([]);
+});
+
+test("the list of 1,000 tracks reads no line file", async () => {
+  await withImport(track("Day").repeat(1000));
+  phone.killApp();
+  const read = jest.spyOn(jest.requireActual("@/services/storage/app-disk").appDisk, "read");
+  const app = await openApp("/library");
+  expect(app.screen.getAllByText("Day").length).toBeGreaterThan(0);
+  expect(read.mock.calls.filter(([path]) => String(path).includes("lines/"))).toEqual([]);
+});
