@@ -1,8 +1,6 @@
-import { clearInitialURL, getLinkingURL } from "expo-linking";
-
 import { translator } from "@/i18n/translator";
 import { createQueue } from "@/lib/async/queue";
-import { carriesFiles, readSentFiles } from "@/services/library/sent-files";
+import { carriesFiles, launchUrl, readSentFiles } from "@/services/library/sent-files";
 import { notifier } from "@/services/notifier";
 import { startImport } from "@/store/import-store";
 
@@ -12,11 +10,7 @@ const inTurn = createQueue();
 let ready = false;
 
 function importFrom(url: string): void {
-  inTurn(async () => {
-    // Android keeps it for as long as the process lives, and the next screen would take it for a new one.
-    clearInitialURL();
-    await readSentFiles(url, startImport);
-  }).catch(() => notifier.notify(translator.t("library.pickFailed")));
+  inTurn(() => readSentFiles(url, startImport)).catch(() => notifier.notify(translator.t("library.pickFailed")));
 }
 
 /** Takes a URL that brings files from another app to the import preview. False for any other URL. */
@@ -30,8 +24,8 @@ export function takeSentUrl(url: string): boolean {
 /** Call when the screen is ready. Returns the call that makes URLs wait again. */
 export function receiveSentFiles(showLibrary: () => void): () => void {
   // On a slow start the router gives up on Android's first URL.
-  const launchUrl = getLinkingURL();
-  if (launchUrl && !waiting.has(launchUrl) && takeSentUrl(launchUrl)) showLibrary();
+  const first = launchUrl();
+  if (first && !waiting.has(first) && takeSentUrl(first)) showLibrary();
   ready = true;
   for (const url of waiting) importFrom(url);
   waiting.clear();

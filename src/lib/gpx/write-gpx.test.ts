@@ -1,5 +1,5 @@
 import { DOMParser, onWarningStopParsing } from "@xmldom/xmldom";
-import fc from "fast-check";
+import * as fc from "fast-check";
 import { describe, expect, test } from "vitest";
 
 import { PolylineBuilder } from "@/lib/geo/polyline-builder";

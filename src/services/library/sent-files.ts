@@ -1,4 +1,5 @@
 import { File } from "expo-file-system";
+import { clearInitialURL, getLinkingURL } from "expo-linking";
 import { clearSharedPayloads, getResolvedSharedPayloadsAsync, getSharedPayloads } from "expo-sharing";
 import { Platform } from "react-native";
 
@@ -13,6 +14,8 @@ const FILE_URI = /^(content|file):/i;
 const SHARE_URL = /^[\w+.-]+:\/\/expo-sharing(?:[/?]|$)/i;
 /** Where iOS puts the copy that it makes for "Open in". */
 const IOS_INBOX = /Inbox\/[^/]+$/;
+
+export const launchUrl = (): string | null => getLinkingURL();
 
 export const carriesFiles = (url: string): boolean => FILE_URI.test(url) || SHARE_URL.test(url);
 
@@ -61,6 +64,8 @@ async function readShare(read: Reader): Promise<void> {
 
 /** Gives `read` the files behind a URL that `carriesFiles`, then removes the copies that the system made. */
 export async function readSentFiles(url: string, read: Reader): Promise<void> {
+  // Android keeps it for as long as the process lives, and the next screen would take it for a new one.
+  clearInitialURL();
   if (SHARE_URL.test(url)) return readShare(read);
   await read([fileAt(url)]);
   const copy = Platform.OS === "ios" && IOS_INBOX.test(url) ? new File(url) : null;
