@@ -6,6 +6,8 @@ import { serializerCompiler, validatorCompiler } from "fastify-type-provider-zod
 
 import { ApiError, sendError } from "./api-error";
 import type { Config } from "./config";
+import { openDatabase } from "./database/open-database";
+import { groupsPlugin } from "./groups/plugin";
 
 /** A route that takes more sets its own `bodyLimit`. */
 const BODY_LIMIT_BYTES = 16 * 1024;
@@ -32,5 +34,6 @@ export async function buildServer(config: Config): Promise<FastifyInstance> {
   await app.register(compress, { encodings: ["gzip"], globalDecompression: false });
 
   app.get("/health", () => ({ status: "ok" }));
+  await app.register(groupsPlugin, { config, database: await openDatabase(config) });
   return app;
 }

@@ -14,6 +14,9 @@ const trustProxy = z
     "must be the proxy's addresses or ranges, such as 127.0.0.1 or 10.0.0.0/8, with commas between",
   );
 
+const COUNT_FORM = "must be a whole number from 1 to 100000000";
+const count = z.coerce.number(COUNT_FORM).int(COUNT_FORM).min(1, COUNT_FORM).max(1e8, COUNT_FORM);
+
 const settingsSchema = z.object({
   PORT: z.coerce.number(PORT_FORM).int(PORT_FORM).min(0, PORT_FORM).max(65535, PORT_FORM).default(8080),
   HOST: z.union([z.ipv4(), z.ipv6(), z.hostname()], "must be an IP address or a host name").default("127.0.0.1"),
@@ -32,6 +35,21 @@ const settingsSchema = z.object({
     .string()
     .transform((path) => resolve(path))
     .optional(),
+  DATABASE_URL: z
+    .string()
+    .regex(/^postgres(ql)?:\/\//, "must begin with postgres://")
+    .optional(),
+  SMS_GATEWAY_URL: z
+    .url({ protocol: /^https?$/, error: "must be an http or https address" })
+    .refine((url) => !/^[^/]*\/\/[^/]*@/.test(url), "must hold no user or password: use SMS_GATEWAY_TOKEN")
+    .optional(),
+  SMS_GATEWAY_TOKEN: z.string().optional(),
+  SMS_GATEWAY_TIMEOUT_MS: count.default(8000),
+  /** In an hour, as the next is. */
+  SMS_CODES_PER_ADDRESS: count.default(30),
+  WRONG_JOINS_PER_ADDRESS: count.default(60),
+  SOCKET_MESSAGES_PER_MINUTE: count.default(600),
+  CLIP_STORAGE_MB: count.default(1024),
 });
 
 export type Config = z.infer<typeof settingsSchema>;
