@@ -27,6 +27,7 @@ export const microphone: Microphone = {
   },
 
   async capture({ maxSec, stopped, onStart }) {
+    // eslint-disable-next-line import/namespace -- a native module has members that the rule cannot see
     const recorder = new AudioModule.AudioRecorder(SPEECH);
     let stopWatching = (): void => {};
     try {
