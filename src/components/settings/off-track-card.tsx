@@ -1,6 +1,6 @@
 import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { Keyboard, View } from "react-native";
+import { Keyboard } from "react-native";
 
 import { Button } from "@/components/ui/button";
 import { TextField } from "@/components/ui/text-field";
@@ -30,21 +30,17 @@ export function OffTrackCard(): ReactElement {
 
   return (
     <SettingCard icon="git-branch-outline" title={t("settings.offTrack.title")} hint={t("settings.offTrack.hint")}>
-      <View className="flex-row items-end gap-2">
-        <View className="flex-1">
-          <TextField
-            label={t("settings.offTrack.label")}
-            unit={t(`units.short.${unit}`)}
-            inputMode="decimal"
-            selectTextOnFocus
-            value={typed ?? write(storedM)}
-            onChangeText={setTyped}
-            onSubmitEditing={save}
-            error={refused ? advice : undefined}
-          />
-        </View>
-        {typed !== null && <Button label={t("common.save")} onPress={save} />}
-      </View>
+      <TextField
+        label={t("settings.offTrack.label")}
+        unit={t(`units.short.${unit}`)}
+        inputMode="decimal"
+        selectTextOnFocus
+        value={typed ?? write(storedM)}
+        onChangeText={setTyped}
+        onSubmitEditing={save}
+        error={refused ? advice : undefined}
+      />
+      {typed !== null && <Button label={t("common.save")} onPress={save} />}
     </SettingCard>
   );
 }
