@@ -6,6 +6,7 @@ import { join } from "node:path";
 import { createInterface } from "node:readline";
 
 import { inPackage } from "../../server/package-root";
+import { copyEmptyDatabase } from "./database-template";
 
 export interface TestServer {
   url: string;
@@ -13,7 +14,7 @@ export interface TestServer {
   /** Everything that the server has printed so far. */
   lines: string[];
   /** Gives the exit status. A DATA_DIR that the test named is kept. */
-  stop(): Promise<number | null>;
+  stop(signal?: NodeJS.Signals): Promise<number | null>;
 }
 
 /** Runs one of the server's entries as its npm script does, with none of the developer's own settings. */
@@ -45,6 +46,7 @@ export function spawnEntry(entry: string, args: string[], env: Record<string, st
 /** Starts the real server on a free loopback port. Rejects with what it printed if it does not start. */
 export async function startTestServer(env: Record<string, string> = {}): Promise<TestServer> {
   const dataDir = env.DATA_DIR ?? mkdtempSync(join(tmpdir(), "off-road-gps-data-"));
+  if (!env.DATA_DIR && !env.DATABASE_URL) await copyEmptyDatabase(dataDir);
   const { child, lines, exited, printed } = spawnEntry("server/main.ts", [], { PORT: "0", ...env, DATA_DIR: dataDir });
   const abandon = () => child.kill();
   process.once("exit", abandon);
@@ -53,8 +55,8 @@ export async function startTestServer(env: Record<string, string> = {}): Promise
     if (!env.DATA_DIR) rmSync(dataDir, { recursive: true, force: true });
   });
   const [, url] = await printed(/ready at (\S+)/);
-  const stop = () => {
-    child.kill();
+  const stop = (signal?: NodeJS.Signals) => {
+    child.kill(signal);
     return gone;
   };
   return { url, dataDir, lines, stop };
