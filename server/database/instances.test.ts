@@ -9,7 +9,7 @@ import { copyEmptyDatabase } from "@test/support/database-template";
 import { askCode, call, CLIP, formGroup, newPhone, openSocket } from "@test/support/group-client";
 import { startTestServer } from "@test/support/test-server";
 
-const { TEST_DATABASE_URL } = process.env;
+const TEST_DATABASE_URL = process.env.TEST_DATABASE_URL;
 
 async function start(env) {
   const server = await startTestServer(env);
