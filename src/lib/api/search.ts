@@ -10,7 +10,7 @@ export const placeSchema = latLonSchema.extend({
   id: z.string(),
   name: z.string(),
   kind: z.enum(["settlement", "area", "peak", "pass", "water", "fuel", "camp", "poi", "road", "track"]),
-  /** The nearest settlement, which tells namesakes apart. */
+  /** The nearest larger settlement, which tells namesakes apart. */
   near: z.string().nullable(),
 });
 export type Place = z.infer<typeof placeSchema>;

@@ -1,0 +1,101 @@
+import { existsSync } from "node:fs";
+import { mkdir, mkdtemp, readdir, readFile, rename, rm, writeFile } from "node:fs/promises";
+import { basename, join } from "node:path";
+import { z } from "zod";
+
+import { type RegionInfo, regionInfoSchema } from "@/lib/api/region";
+
+import { OperatorError } from "../operator-error";
+
+/** Raise it when anything in a region's folder changes so that this code would misread an older one. */
+const FORMAT = 1;
+/** In DATA_DIR it names the region that is served. In a region's folder it marks the build as unfinished. */
+const MANIFEST = "region.json";
+const REGIONS = "regions";
+
+const manifestSchema = regionInfoSchema
+  .omit({ satellite: true })
+  .extend({ format: z.literal(FORMAT), folder: z.string().regex(/^[\w-]+$/) });
+
+export type RegionFacts = Omit<RegionInfo, "satellite">;
+export interface Region extends RegionFacts {
+  /** An absolute path. */
+  folder: string;
+}
+
+function parseJson(text: string): unknown {
+  try {
+    return JSON.parse(text);
+  } catch {
+    return null;
+  }
+}
+
+/** Null when there is none, or only a valley that can't be used and so may be generated again. */
+export async function readRegion(dataDir: string): Promise<Region | null> {
+  const file = join(dataDir, MANIFEST);
+  if (!existsSync(file)) return null;
+  const stored = parseJson(await readFile(file, "utf8"));
+  const manifest = manifestSchema.safeParse(stored).data;
+  const folder = manifest && join(dataDir, REGIONS, manifest.folder);
+  if (folder && existsSync(folder)) return { ...manifest, folder };
+  if (z.object({ madeUp: z.literal(true) }).safeParse(stored).success) return null;
+  throw new OperatorError(
+    `The region in ${dataDir} is damaged or was built by another version. Build it again with the region command.`,
+  );
+}
+
+/** Lends a new folder that is marked as unfinished, and removes it afterwards unless its manifest was moved out. */
+export async function inScratchFolder<Result>(
+  dataDir: string,
+  use: (folder: string) => Promise<Result>,
+): Promise<Result> {
+  await mkdir(join(dataDir, REGIONS), { recursive: true });
+  const folder = await mkdtemp(join(dataDir, REGIONS, "region-"));
+  await writeFile(join(folder, MANIFEST), "");
+  try {
+    return await use(folder);
+  } finally {
+    if (existsSync(join(folder, MANIFEST))) await rm(folder, { recursive: true, force: true });
+  }
+}
+
+/** Fills a new folder, then makes it the served region by one rename. Until then the old region stays as it was. */
+export function replaceRegion(
+  dataDir: string,
+  facts: RegionFacts,
+  fill: (folder: string) => Promise<void>,
+): Promise<Region> {
+  return inScratchFolder(dataDir, async (folder) => {
+    const file = join(folder, MANIFEST);
+    await fill(folder);
+    if (!existsSync(file)) throw new OperatorError("A later build of a region took over from this one.");
+    const manifest = { format: FORMAT, folder: basename(folder), ...facts };
+    await writeFile(file, JSON.stringify(manifest, null, 2), { flush: true });
+    await rename(file, join(dataDir, MANIFEST));
+    return { ...facts, folder };
+  });
+}
+
+async function regionFolders(dataDir: string, { finished }: { finished: boolean }): Promise<string[]> {
+  const parent = join(dataDir, REGIONS);
+  const folders = existsSync(parent) ? (await readdir(parent)).map((name) => join(parent, name)) : [];
+  return folders.filter((folder) => existsSync(join(folder, MANIFEST)) !== finished);
+}
+
+/** Removes what killed builds left behind. */
+export async function sweepUnfinishedRegions(dataDir: string): Promise<void> {
+  for (const folder of await regionFolders(dataDir, { finished: false })) {
+    await rm(join(folder, MANIFEST), { force: true });
+    await rm(folder, { recursive: true, force: true });
+  }
+}
+
+/** Only a server knows that nothing still reads a replaced region, so it is the one to remove them. */
+export async function sweepReplacedRegions(dataDir: string, served: Region): Promise<void> {
+  const folders = await regionFolders(dataDir, { finished: true });
+  const newest = await readRegion(dataDir);
+  for (const folder of folders) {
+    if (folder !== served.folder && folder !== newest?.folder) await rm(folder, { recursive: true, force: true });
+  }
+}
