@@ -17,6 +17,15 @@ const trustProxy = z
 const COUNT_FORM = "must be a whole number from 1 to 100000000";
 const count = z.coerce.number(COUNT_FORM).int(COUNT_FORM).min(1, COUNT_FORM).max(1e8, COUNT_FORM);
 
+const ZOOM_FORM = "must be a whole number from 1 to 20";
+
+function namesImagery(source: string): boolean {
+  if (!source.includes("://")) return true;
+  return (
+    /^https?:\/\//i.test(source) && URL.canParse(source) && ["{z}", "{x}", "{y}"].every((part) => source.includes(part))
+  );
+}
+
 const settingsSchema = z.object({
   PORT: z.coerce.number(PORT_FORM).int(PORT_FORM).min(0, PORT_FORM).max(65535, PORT_FORM).default(8080),
   HOST: z.union([z.ipv4(), z.ipv6(), z.hostname()], "must be an IP address or a host name").default("127.0.0.1"),
@@ -35,6 +44,12 @@ const settingsSchema = z.object({
     .string()
     .transform((path) => resolve(path))
     .optional(),
+  SATELLITE_TILES: z
+    .string()
+    .refine(namesImagery, "must be an http or https address with {z}, {x} and {y}, or the path of a PMTiles file")
+    .optional(),
+  SATELLITE_ATTRIBUTION: z.string().optional(),
+  SATELLITE_MAX_ZOOM: z.coerce.number(ZOOM_FORM).int(ZOOM_FORM).min(1, ZOOM_FORM).max(20, ZOOM_FORM).default(16),
   DATABASE_URL: z
     .string()
     .regex(/^postgres(ql)?:\/\//, "must begin with postgres://")
