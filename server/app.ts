@@ -7,7 +7,15 @@ import { serializerCompiler, validatorCompiler } from "fastify-type-provider-zod
 import { ApiError, sendError } from "./api-error";
 import type { Config } from "./config";
 import { openDatabase } from "./database/open-database";
+import { fuelRoutes } from "./fuel/routes";
 import { groupsPlugin } from "./groups/plugin";
+import { openRegion } from "./region/build-region";
+import { sweepReplacedRegions } from "./region/region-store";
+import { regionRoutes } from "./region/routes";
+import { routingRoutes } from "./routing/routes";
+import { searchRoutes } from "./search/routes";
+import { tileRoutes } from "./tiles/routes";
+import { serveWebApp } from "./web/routes";
 
 /** A route that takes more sets its own `bodyLimit`. */
 const BODY_LIMIT_BYTES = 16 * 1024;
@@ -32,6 +40,16 @@ export async function buildServer(config: Config): Promise<FastifyInstance> {
   await app.register(cors, { methods: ["GET", "HEAD", "POST", "PUT", "PATCH", "DELETE"], maxAge: 7200 });
   await app.register(rateLimit, { max: REQUESTS_PER_MINUTE, timeWindow: "1 minute" });
   await app.register(compress, { encodings: ["gzip"], globalDecompression: false });
+
+  if (config.WEB_DIR) await serveWebApp(app, config.WEB_DIR);
+
+  const region = await openRegion(config.DATA_DIR, console.log);
+  app.addHook("onListen", () => sweepReplacedRegions(config.DATA_DIR, region));
+  await app.register(regionRoutes, { region, satellite: !!config.SATELLITE_TILES });
+  await app.register(routingRoutes, { region });
+  await app.register(searchRoutes, { region });
+  await app.register(fuelRoutes, { region });
+  await app.register(tileRoutes, { region, config });
 
   app.get("/health", () => ({ status: "ok" }));
   await app.register(groupsPlugin, { config, database: await openDatabase(config) });

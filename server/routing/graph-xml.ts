@@ -7,7 +7,7 @@ import { type Going, type Road, SLOWEST_KMH } from "./road";
 
 /** Valhalla allows dirt but never prefers it, so the off-road graphs tell it that dirt is the faster. */
 const GRAPH_SPEED_KMH: Record<RouteProfile, (going: Going) => number> = {
-  maxOffroad: ({ dirt }) => (dirt ? 80 : SLOWEST_KMH),
+  maxOffroad: ({ dirt }) => (dirt ? 130 : SLOWEST_KMH),
   balanced: ({ dirt }) => (dirt ? 80 : 32),
   fastest: ({ speedKmh }) => speedKmh,
 };

@@ -1,4 +1,4 @@
-import { decode } from "@googlemaps/polyline-codec";
+import polyline from "@mapbox/polyline";
 import pLimit from "p-limit";
 
 import {
@@ -41,7 +41,7 @@ const NO_PATH = /no path could be found|unconnected regions/i;
 
 function toReply({ shape, distanceM, dirtM, durationSec }: Trip): RouteReply {
   return {
-    geometry: decode(shape, 6).map(([lat, lon]) => ({ lat, lon })),
+    geometry: polyline.decode(shape, 6).map(([lat, lon]) => ({ lat, lon })),
     distanceM: Math.round(distanceM),
     durationSec: Math.round(durationSec),
     dirtPct: Math.round((1000 * dirtM) / distanceM) / 10,

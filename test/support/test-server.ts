@@ -7,6 +7,7 @@ import { createInterface } from "node:readline";
 
 import { inPackage } from "../../server/package-root";
 import { copyEmptyDatabase } from "./database-template";
+import { copyValley } from "./valley-template";
 
 export interface TestServer {
   url: string;
@@ -47,6 +48,7 @@ export function spawnEntry(entry: string, args: string[], env: Record<string, st
 export async function startTestServer(env: Record<string, string> = {}): Promise<TestServer> {
   const dataDir = env.DATA_DIR ?? mkdtempSync(join(tmpdir(), "off-road-gps-data-"));
   if (!env.DATA_DIR && !env.DATABASE_URL) await copyEmptyDatabase(dataDir);
+  if (!env.DATA_DIR) await copyValley(dataDir);
   const { child, lines, exited, printed } = spawnEntry("server/main.ts", [], { PORT: "0", ...env, DATA_DIR: dataDir });
   const abandon = () => child.kill();
   process.once("exit", abandon);
