@@ -48,13 +48,13 @@ export async function readRegion(dataDir: string): Promise<Region | null> {
 /** Lends a new folder that is marked as unfinished, and removes it afterwards unless its manifest was moved out. */
 export async function inScratchFolder<Result>(
   dataDir: string,
-  use: (folder: string) => Promise<Result>,
+  fill: (folder: string) => Promise<Result>,
 ): Promise<Result> {
   await mkdir(join(dataDir, REGIONS), { recursive: true });
   const folder = await mkdtemp(join(dataDir, REGIONS, "region-"));
   await writeFile(join(folder, MANIFEST), "");
   try {
-    return await use(folder);
+    return await fill(folder);
   } finally {
     if (existsSync(join(folder, MANIFEST))) await rm(folder, { recursive: true, force: true });
   }

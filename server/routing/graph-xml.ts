@@ -19,10 +19,11 @@ const NODE_TAGS: Record<Access, Tags> = {
   closed: { barrier: "gate", access: "no" },
 };
 
-/** One class and surface for all, so that only the speed sways the search. */
+/** The way's own class and surface are left out, as they would turn the search away from dirt. */
 function wayTags(road: Road, profile: RouteProfile): Tags {
   return {
-    highway: "tertiary",
+    // A speed can go no lower, but the search doubles the cost of a service road.
+    highway: profile === "maxOffroad" && !road.dirt ? "service" : "tertiary",
     surface: "asphalt",
     maxspeed: String(GRAPH_SPEED_KMH[profile](road)),
     oneway: road.forward === road.backward ? "no" : road.forward ? "yes" : "-1",

@@ -17,8 +17,8 @@ import { findLine, measureLine, type Trip } from "./trip";
 import type { Actor } from "./valhalla";
 import { MAX_CROW_FLIGHT_M, SNAP_REACH_M } from "./valhalla-config";
 
-/** Searches run on Node's pool of four threads, which file reads and compression need too. */
-const SEARCHES_AT_ONCE = 2;
+/** Searches run on Node's pool of four threads, and leave one for file reads and compression. */
+const SEARCHES_AT_ONCE = 3;
 const MAX_WAITING_SEARCHES = 200;
 const SHORTEST_ROUTE_M = 10;
 
@@ -53,11 +53,19 @@ export type Planner = (request: RouteRequest) => Promise<RouteReply>;
 export function createPlanner(actorFor: (profile: RouteProfile) => Actor, bounds: GeoBox): Planner {
   const inTurn = pLimit(SEARCHES_AT_ONCE);
 
-  function search(profile: RouteProfile, from: LatLon, to: LatLon): Promise<Trip> {
+  /** Profiles often find the same line, and measure it once by sharing `measured`. */
+  function search(
+    profile: RouteProfile,
+    from: LatLon,
+    to: LatLon,
+    measured = new Map<string, Promise<Trip>>(),
+  ): Promise<Trip> {
     return inTurn(async () => {
       const { shape, lengthM } = await findLine(actorFor(profile), from, to);
       if (lengthM < SHORTEST_ROUTE_M) throw refusal("samePlace");
-      return measureLine(actorFor(profile), shape);
+      const trip = measured.get(shape) ?? measureLine(actorFor(profile), shape);
+      measured.set(shape, trip);
+      return trip;
     });
   }
 
@@ -83,7 +91,8 @@ export function createPlanner(actorFor: (profile: RouteProfile) => Actor, bounds
     // Valhalla also weighs turns and town density, so another profile's line can be a few seconds quicker by our
     // speeds. Fastest is whichever of the three is quickest.
     const rivals = profile === "fastest" ? ROUTE_PROFILES : [profile];
-    const results = await Promise.allSettled(rivals.map((rival) => search(rival, from, to)));
+    const measured = new Map<string, Promise<Trip>>();
+    const results = await Promise.allSettled(rivals.map((rival) => search(rival, from, to, measured)));
     const trips = results.flatMap((result) => (result.status === "fulfilled" ? result.value : []));
     if (trips.length === 0) throw await explain((results[0] as PromiseRejectedResult).reason, from);
     return toReply(trips.reduce((best, trip) => (trip.durationSec < best.durationSec ? trip : best)));

@@ -12,10 +12,19 @@ export interface Trip {
   durationSec: number;
 }
 
-/** A way for destination traffic is a last resort. */
 const COSTING = {
   costing: "auto",
-  costing_options: { auto: { destination_only_penalty: 3600, private_access_penalty: 3600, maneuver_penalty: 0 } },
+  costing_options: {
+    auto: {
+      // A way for destination traffic is a last resort.
+      destination_only_penalty: 3600,
+      private_access_penalty: 3600,
+      maneuver_penalty: 0,
+      // Only the max off-road graph has service roads: they are its pavement.
+      service_penalty: 0,
+      service_factor: 2,
+    },
+  },
 };
 
 export async function findLine(actor: Actor, from: LatLon, to: LatLon): Promise<{ shape: string; lengthM: number }> {

@@ -12,7 +12,7 @@ export function valhallaConfig(graphFolder: string): Record<string, unknown> {
       tile_dir: graphFolder,
       max_cache_size: 128 * 2 ** 20,
       concurrency: 1,
-      // Every way has one class, so there is no higher level to climb to, and no dirt is pruned on a long route.
+      // With levels of road, a long search would keep to the top one and miss the dirt.
       hierarchy: false,
       shortcuts: false,
       include_bicycle: false,

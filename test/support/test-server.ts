@@ -20,10 +20,10 @@ export interface TestServer {
 
 /** Runs one of the server's entries as its npm script does, with none of the developer's own settings. */
 export function spawnEntry(entry: string, args: string[], env: Record<string, string>) {
-  const { PATH, HOME, TMPDIR, SystemRoot } = process.env;
+  const system = Object.entries(process.env).filter(([name]) => /^(PATH|HOME|TMPDIR|SystemRoot)$/i.test(name));
   const child = spawn(process.execPath, ["--import", "tsx", entry, ...args], {
     cwd: inPackage(),
-    env: { PATH, HOME, TMPDIR, SystemRoot, ...env } as never,
+    env: { ...Object.fromEntries(system), ...env } as never,
     stdio: ["ignore", "pipe", "pipe"],
   });
   const lines: string[] = [];
