@@ -3,20 +3,30 @@ function curve(a: number, b: number, c: number, d: number, share: number): numbe
   return b + 0.5 * share * (c - a + share * (2 * a - 5 * b + 4 * c - d + share * (3 * (b - c) + d - a)));
 }
 
+function alongRow(heightsM: ArrayLike<number>, columns: number, column: number, row: number): number {
+  const left = Math.floor(column);
+  const start = row * columns;
+  return curve(
+    heightsM[start + Math.max(0, left - 1)],
+    heightsM[start + left],
+    heightsM[start + Math.min(columns - 1, left + 1)],
+    heightsM[start + Math.min(columns - 1, left + 2)],
+    column - left,
+  );
+}
+
 /** The height between the samples of a grid that is stored row by row. NaN outside it. */
 export function heightBetween(heightsM: ArrayLike<number>, columns: number, column: number, row: number): number {
-  const rows = heightsM.length / columns;
-  if (!(column >= 0 && row >= 0 && column <= columns - 1 && row <= rows - 1)) return NaN;
-  const left = Math.floor(column);
+  const lastRow = heightsM.length / columns - 1;
+  if (!(column >= 0 && row >= 0 && column <= columns - 1 && row <= lastRow)) return NaN;
   const top = Math.floor(row);
-  const before = Math.max(0, left - 1);
-  const right = Math.min(columns - 1, left + 1);
-  const after = Math.min(columns - 1, left + 2);
-  const alongRow = (index: number): number => {
-    const at = Math.min(rows - 1, Math.max(0, index)) * columns;
-    return curve(heightsM[at + before], heightsM[at + left], heightsM[at + right], heightsM[at + after], column - left);
-  };
-  return curve(alongRow(top - 1), alongRow(top), alongRow(top + 1), alongRow(top + 2), row - top);
+  return curve(
+    alongRow(heightsM, columns, column, Math.max(0, top - 1)),
+    alongRow(heightsM, columns, column, top),
+    alongRow(heightsM, columns, column, Math.min(lastRow, top + 1)),
+    alongRow(heightsM, columns, column, Math.min(lastRow, top + 2)),
+    row - top,
+  );
 }
 
 /** As `heightBetween`, but a place outside the grid takes the height at its edge. */

@@ -1,7 +1,5 @@
-import { MAP_COLOURS } from "@/theme/map-colours";
-
 const day = {
-  ground: MAP_COLOURS.day.ground,
+  ground: "#f5f0ea",
   cover: {
     wood: "#c6d6ab",
     scrub: "#e3e5c4",
@@ -55,9 +53,9 @@ const night: Inks = {
   water: "#16303c",
   waterLine: "#2c5669",
   waterText: "#7fb2c7",
-  pavement: "#615a54",
-  mainPavement: "#857d75",
-  pavementEdge: MAP_COLOURS.night.ground,
+  pavement: "#7a726b",
+  mainPavement: "#9c948b",
+  pavementEdge: "#0c0a09",
   dirt: "#dd6b5a",
   dirtBed: "#2b1511",
   closed: "#8a837d",

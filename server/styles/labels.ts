@@ -63,8 +63,8 @@ export function nameLabels(inks: Inks): LayerSpecification[] {
       type: "circle",
       source: VECTOR,
       "source-layer": "peak",
-      minzoom: 11,
-      paint: { "circle-radius": byZoom(11, 1.5, 14, 3), "circle-color": inks.softText },
+      minzoom: 12,
+      paint: { "circle-radius": byZoom(12, 2, 14, 3), "circle-color": inks.softText },
     },
     {
       ...label("peak", "peak", inks.softText, inks, {

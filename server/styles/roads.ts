@@ -28,10 +28,6 @@ function pavedWidth(edge: number): ExpressionSpecification {
 export function roadLayers(inks: Inks): LayerSpecification[] {
   const paved: ExpressionSpecification = ["all", IS_PAVED, ["!", IS_CLOSED], ["!", IS_TUNNEL]];
   const dirt: ExpressionSpecification = ["all", isKind("dirt"), ["!", IS_CLOSED]];
-  const pavement = lineLayer("paved", "road", paved, {
-    "line-color": ["case", isKind("major"), inks.mainPavement, inks.pavement],
-    "line-width": pavedWidth(0),
-  });
   return [
     lineLayer("path", "road", isKind("path"), {
       "line-color": inks.path,
@@ -76,7 +72,10 @@ export function roadLayers(inks: Inks): LayerSpecification[] {
       minzoom: 12,
     },
     lineLayer("paved-edge", "road", paved, { "line-color": inks.pavementEdge, "line-width": pavedWidth(1.4) }),
-    pavement,
+    lineLayer("paved", "road", paved, {
+      "line-color": ["case", isKind("major"), inks.mainPavement, inks.pavement],
+      "line-width": pavedWidth(0),
+    }),
     {
       id: "gate",
       type: "circle",

@@ -10,7 +10,7 @@ export const TILE_EXTENT = 4096;
 const INTERVALS_M: Record<number, number> = { 11: 100, 12: 50, 13: 20, 14: 20 };
 const STEPS = 64;
 /** Samples past each side, so that a line runs on into the next tile. */
-const MARGIN = 1;
+const MARGIN = 2;
 const SIDE = STEPS + 1 + 2 * MARGIN;
 const SIMPLIFY_UNITS = 2;
 
@@ -21,7 +21,13 @@ function trueStretches(ring: number[][], heightsM: number[]): [number, number][]
   const stretches: { x: number; y: number }[][] = [[]];
   for (const point of ring) {
     const [column, row] = [point[0] - 0.5, point[1] - 0.5];
-    if (known(Math.floor(column), Math.floor(row)) && known(Math.ceil(column), Math.ceil(row))) {
+    const [left, right, top, bottom] = [
+      Math.ceil(column - 1),
+      Math.floor(column + 1),
+      Math.ceil(row - 1),
+      Math.floor(row + 1),
+    ];
+    if (known(left, top) && known(right, top) && known(left, bottom) && known(right, bottom)) {
       const [x, y] = [column, row].map((step) => Math.round(((step - MARGIN) * TILE_EXTENT) / STEPS));
       stretches[stretches.length - 1].push({ x, y });
     } else stretches.push([]);

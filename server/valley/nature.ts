@@ -7,11 +7,13 @@ import { riverNorthM, type Terrain } from "./terrain";
 
 /** A stream starts where this many cells drain together. */
 const SPRING_CELLS = 170;
+const SWAY_M = 30;
 /** A peak is the highest ground this many cells around. */
 const PEAK_CELLS = 24;
 
 export function drawStreams(sketch: Sketch, land: Land, { downhill, catchment }: Terrain): void {
   const wet = [...catchment.keys()].filter((cell) => catchment[cell] >= SPRING_CELLS && downhill[cell] >= 0);
+  const bends = rollingNoise(41, 320);
   const feeders = new Uint8Array(land.cells);
   for (const cell of wet) feeders[downhill[cell]]++;
   for (const start of wet.filter((cell) => feeders[cell] !== 1)) {
@@ -19,7 +21,12 @@ export function drawStreams(sketch: Sketch, land: Land, { downhill, catchment }:
     let cell = start;
     do course.push((cell = downhill[cell]));
     while (feeders[cell] === 1 && downhill[cell] >= 0);
-    sketch.line(smoothed(course.map((step) => land.spotOf(step))), { waterway: "stream" });
+    const spots = course.map((step, i): Spot => {
+      const [eastM, northM] = land.spotOf(step);
+      const swayM = i === 0 || i === course.length - 1 ? 0 : SWAY_M;
+      return [eastM + swayM * bends([eastM, northM]), northM + swayM * bends([northM, eastM])];
+    });
+    sketch.line(smoothed(spots, 5), { waterway: "stream" });
   }
 }
 

@@ -6,10 +6,10 @@ import type { OsmData, OsmNode, OsmRelation, OsmWay, Tags } from "../region/osm-
 import { placeAt, type Spot } from "./land";
 
 /** Rounds off a line that follows cells. Its ends stay where they are. */
-export function smoothed(spots: Spot[]): Spot[] {
+export function smoothed(spots: Spot[], toleranceM = 22): Spot[] {
   let line = simplify(
     spots.map(([x, y]) => ({ x, y })),
-    22,
+    toleranceM,
     true,
   ).map(({ x, y }): Spot => [x, y]);
   for (let round = 0; round < 3; round++) {
