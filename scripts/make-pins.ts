@@ -52,6 +52,7 @@ const PICTURES: Record<string, Picture> = {
   ),
   finish: teardrop(onGold, CHEQUERS),
   dropped: teardrop(gold, `<circle cx="20" cy="20" r="6.5" fill="${onGold}"/>`),
+  start: teardrop(onGold, glyph("play")),
   // Symbols along a line point east.
   arrow: { width: 10, height: 10, svg: `<path d="M1 1.5 L9 5 L1 8.5 L3 5 Z" fill="${onGold}" fill-opacity="0.85"/>` },
   "rider-moving": { width: 44, height: 44, svg: outlined("M22 3 L37 38 L22 30 L7 38 Z", rider) },

@@ -3,6 +3,7 @@ import { StatusBar } from "expo-status-bar";
 import { setBackgroundColorAsync } from "expo-system-ui";
 import { type PropsWithChildren, type ReactElement, useEffect, useMemo } from "react";
 import { I18nextProvider } from "react-i18next";
+import { GestureHandlerRootView } from "react-native-gesture-handler";
 
 import { OverlayHost } from "@/components/ui/overlay-host";
 import { ThemeScope } from "@/components/ui/theme-scope";
@@ -35,7 +36,9 @@ export function AppShell({ children }: PropsWithChildren): ReactElement {
       <ThemeProvider value={navigationTheme}>
         <ThemeScope>
           <StatusBar style={night ? "light" : "dark"} />
-          <ServerData>{children}</ServerData>
+          <GestureHandlerRootView>
+            <ServerData>{children}</ServerData>
+          </GestureHandlerRootView>
           <OverlayHost />
         </ThemeScope>
       </ThemeProvider>

@@ -9,7 +9,8 @@ import { createQueue } from "@/lib/async/queue";
 import { newId } from "@/services/new-id";
 import { dropMedia } from "@/services/storage/media";
 import type { LatLon, Polyline } from "@/types/geo";
-import type { Track, Trail, Waypoint } from "@/types/library";
+import type { Route, Track, Trail, Waypoint } from "@/types/library";
+import type { RoutePlan } from "@/types/plan";
 
 interface LibraryState {
   /** Newest first. */
@@ -112,14 +113,23 @@ export async function addSample(): Promise<Trail> {
   return (await addImport(content, content.lines[0].name)).trails[0];
 }
 
+function putTrail<Kind extends Trail>(write: () => Promise<Kind>): Promise<Kind> {
+  return inTurn(async () => {
+    const trail = await write();
+    recentLines.delete(trail.id);
+    setState({ trails: newestFirst([trail, ...trailsWithout(trail.id)]) });
+    return trail;
+  });
+}
+
 /** The same id again replaces the track, so a save that was killed can be repeated. */
 export function addRecording(recording: FinishedRecording): Promise<Track> {
-  return inTurn(async () => {
-    const track = await files.addRecording(recording);
-    recentLines.delete(track.id);
-    setState({ trails: newestFirst([track, ...trailsWithout(track.id)]) });
-    return track;
-  });
+  return putTrail(() => files.addRecording(recording));
+}
+
+/** The same id again replaces the route. */
+export function addRoute(route: FinishedRecording, plan: RoutePlan): Promise<Route> {
+  return putTrail(() => files.addRoute(route, plan));
 }
 
 export function updateTrail(id: string, change: TrailChange): Promise<void> {

@@ -6,6 +6,9 @@ import type { LatLon } from "@/types/geo";
 /** About 500 m. What is drawn only near the view is chosen again when the view moves to another cell. */
 const FOCUS_CELL_DEG = 0.005;
 
+/** A place that was searched for, or a fuel station, has a name. */
+export type Pin = LatLon & { name?: string };
+
 interface MapState {
   /** The camera keeps up with the rider. */
   tracking: boolean;
@@ -13,9 +16,10 @@ interface MapState {
   /** Waits here until the map has shown it. */
   target: MapTarget | null;
   /** Dropped by a long press. */
-  pin: LatLon | null;
+  pin: Pin | null;
   /** The middle of the view, to the nearest cell. */
   focus: LatLon;
+  zoom: number;
   /** The part of the map that the panels leave free. Null until it is measured. */
   clearance: Clearance | null;
 }
@@ -26,6 +30,7 @@ export const useMapStore = create<MapState>(() => ({
   target: null,
   pin: null,
   focus: { lat: 0, lon: 0 },
+  zoom: 1,
   clearance: null,
 }));
 
@@ -34,8 +39,9 @@ export function showOnMap(target: MapTarget): void {
   useMapStore.setState({ target, tracking: false });
 }
 
+/** While there is a pin the target stays, so that it is kept in view as the Route sheet changes height. */
 export function targetShown(): void {
-  useMapStore.setState({ target: null });
+  if (!useMapStore.getState().pin) useMapStore.setState({ target: null });
 }
 
 export function trackRider(): void {
@@ -43,23 +49,28 @@ export function trackRider(): void {
 }
 
 export function releaseCamera(): void {
-  useMapStore.setState({ tracking: false });
+  useMapStore.setState({ tracking: false, target: null });
 }
 
 export function toggleCourseUp(): void {
   useMapStore.setState(({ courseUp }) => ({ courseUp: !courseUp }));
 }
 
-export function dropPin(pin: LatLon): void {
-  useMapStore.setState({ pin });
+/** Centres the pin too, or the Route sheet could cover it. */
+export function dropPin(pin: Pin): void {
+  useMapStore.setState(({ zoom }) => ({ pin, target: { lat: pin.lat, lon: pin.lon, zoom }, tracking: false }));
 }
 
 export function liftPin(): void {
-  useMapStore.setState({ pin: null });
+  useMapStore.setState({ pin: null, target: null });
 }
 
 export function setClearance(clearance: Clearance): void {
   useMapStore.setState({ clearance });
+}
+
+export function noteZoom(zoom: number): void {
+  useMapStore.setState({ zoom });
 }
 
 export function moveFocus(centre: LatLon): void {

@@ -1,4 +1,5 @@
 import type { GeoBox, LatLon } from "./geo";
+import type { RoutePlan } from "./plan";
 
 export const WAYPOINT_CATEGORIES = ["danger", "washout", "speedLimit", "fuel", "camp", "other", "voice"] as const;
 export type WaypointCategory = (typeof WAYPOINT_CATEGORIES)[number];
@@ -54,6 +55,8 @@ export interface Track extends LineSummary {
 
 export interface Route extends LineSummary {
   kind: "route";
+  /** Only on a route that was planned in the app. */
+  plan?: RoutePlan;
 }
 
 /** Anything that can be followed. */

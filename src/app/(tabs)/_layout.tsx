@@ -4,6 +4,7 @@ import { useTranslation } from "react-i18next";
 
 import { PillTabBar } from "@/components/navigation/pill-tab-bar";
 import { Icon } from "@/components/ui/icon";
+import { useMapStore } from "@/store/map-store";
 import type { IconName } from "@/types/icon";
 
 function tab(title: string, chosen: IconName, idle: IconName): BottomTabNavigationOptions {
@@ -15,8 +16,13 @@ function tab(title: string, chosen: IconName, idle: IconName): BottomTabNavigati
 
 export default function MainTabs(): ReactElement {
   const { t } = useTranslation();
+  // On the map, the Route sheet takes the bar's place.
+  const planning = useMapStore((map) => map.pin !== null);
   return (
-    <Tabs tabBar={(bar) => <PillTabBar {...bar} />} screenOptions={{ headerShown: false }}>
+    <Tabs
+      tabBar={(bar) => !(planning && bar.state.index === 0) && <PillTabBar {...bar} />}
+      screenOptions={{ headerShown: false }}
+    >
       <Tabs.Screen name="index" options={tab(t("common.tabs.map"), "map", "map-outline")} />
       <Tabs.Screen name="library" options={tab(t("common.tabs.library"), "albums", "albums-outline")} />
       <Tabs.Screen name="settings" options={tab(t("settings.title"), "settings", "settings-outline")} />

@@ -8,5 +8,6 @@ export function trailOrigin(trail: Trail): string {
     month: "short",
     year: "numeric",
   });
+  if (trail.kind === "route" && trail.plan) return translator.t("planning.route.planned", { date });
   return translator.t(`library.trail.${trail.kind === "track" ? trail.source : "imported"}`, { date });
 }

@@ -3,6 +3,7 @@ import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
+import { SavedPlan } from "@/components/plan/saved-plan";
 import { AppText } from "@/components/ui/app-text";
 import { Button } from "@/components/ui/button";
 import { Sheet } from "@/components/ui/sheet";
@@ -83,6 +84,7 @@ export function TrailSheet({ trail, onClose }: { trail: Trail; onClose(): void }
         onExport={() => exportTrail(trail)}
         onDelete={() => setStep("delete")}
       />
+      {trail.kind === "route" && trail.plan && <SavedPlan plan={trail.plan} />}
       {trail.notes !== "" && <AppText tone="muted">{trail.notes}</AppText>}
       {trail.sourceFile && <FileAlertsRow file={trail.sourceFile} />}
     </Sheet>

@@ -1,6 +1,7 @@
 import { useEffect, useRef } from "react";
 import { useShallow } from "zustand/react/shallow";
 
+import { useRegion } from "@/hooks/queries/use-region";
 import { useRiderPose } from "@/hooks/use-rider-pose";
 import { boxAround, moveToRider, moveToTarget, zoomToRideAt } from "@/lib/map/camera";
 import { useLibraryStore } from "@/store/library-store";
@@ -23,6 +24,7 @@ export function CameraOperator({ camera, handZoom }: CameraOperatorProps): null 
   const pose = useRiderPose();
   const followedId = useRideStore((ride) => shownRide(ride).followed?.trailId);
   const trails = useLibraryStore((library) => library.trails);
+  const regionBounds = useRegion()?.bounds;
   const onRider = useRef(false);
 
   useEffect(() => {
@@ -45,9 +47,9 @@ export function CameraOperator({ camera, handZoom }: CameraOperatorProps): null 
   useEffect(() => {
     if (!awaitingFix || !clearance) return;
     const shown = trails.filter(({ id, visible }) => (followedId ? id === followedId : visible));
-    const bounds = boxAround(shown.map((trail) => trail.bounds));
+    const bounds = boxAround(shown.map((trail) => trail.bounds)) ?? regionBounds;
     if (bounds) camera.move(moveToTarget({ bounds }, clearance));
-  }, [camera, awaitingFix, trails, followedId, clearance]);
+  }, [camera, awaitingFix, trails, followedId, regionBounds, clearance]);
 
   return null;
 }

@@ -32,7 +32,11 @@ export function MapCanvas(props: MapCanvasProps): ReactElement {
   const [styled, setStyled] = useState<{ map: GlMap } | null>(null);
   // Moving the camera ends any gesture, so the camera waits while a finger is down.
   const held = useRef(false);
-  const gestured = useEffectEvent(onGesture);
+  const heldMove = useRef<CameraMove>(null);
+  const gestured = useEffectEvent(() => {
+    heldMove.current = null;
+    onGesture();
+  });
   const settled = useEffectEvent(onSettle);
   const longPressed = useEffectEvent(onLongPress);
 
@@ -60,6 +64,8 @@ export function MapCanvas(props: MapCanvasProps): ReactElement {
       for (const { name, data } of loaded) if (!map.hasImage(name)) map.addImage(name, data);
       setStyled({ map });
     });
+    // Tiles out of reach are normal off the road. Any other error is a fault, and is logged as it would have been.
+    map.on("error", ({ error }) => "status" in error || console.error(error));
     map.on("movestart", ({ originalEvent }) => originalEvent && gestured());
     map.on("dragstart", () => gestured());
     map.on("wheel", () => gestured());
@@ -78,9 +84,18 @@ export function MapCanvas(props: MapCanvasProps): ReactElement {
   const map = styled?.map;
   useImperativeHandle<MapCamera | null, MapCamera | null>(
     cameraRef,
-    () => (map ? { move: (move) => (held.current ? undefined : moveCamera(map, move)) } : null),
+    () => (map ? { move: (move) => (held.current ? void (heldMove.current = move) : moveCamera(map, move)) } : null),
     [map],
   );
+
+  const letGo = (): void => {
+    held.current = false;
+    // After the map has seen the same event, so that the move does not cut a tap short.
+    requestAnimationFrame(() => {
+      if (glMap.current && heldMove.current) moveCamera(glMap.current, heldMove.current);
+      heldMove.current = null;
+    });
+  };
 
   return (
     <div
@@ -89,8 +104,8 @@ export function MapCanvas(props: MapCanvasProps): ReactElement {
       role="group"
       aria-label={label}
       onPointerDown={() => (held.current = true)}
-      onPointerUp={() => (held.current = false)}
-      onPointerLeave={() => (held.current = false)}
+      onPointerUp={letGo}
+      onPointerLeave={letGo}
     >
       <StyledMap value={styled}>{children}</StyledMap>
     </div>

@@ -16,6 +16,7 @@ import type { MapColours } from "@/theme/map-colours";
 import type { FollowedLine } from "@/types/ride";
 
 import { MapSource } from "./map-source";
+import { Plan, Stations } from "./plan-overlays";
 
 // Each part reads only what it draws, so a fix renders the rider and the ends of the lines, and nothing else.
 interface Drawn {
@@ -39,17 +40,11 @@ function Waypoints({ layers }: Drawn): ReactElement {
   const ringed = useMemo(() => chooseRings(focus), [chooseRings, focus]);
   const rings = useMemo(() => writeRings(ringed), [ringed]);
   const alerting = useRideStore((ride) => shownRide(ride).hazard?.waypoint);
-  const pin = useMapStore((map) => map.pin);
   return (
     <>
       <MapSource id="rings" data={rings} layers={layers} />
       <MapSource id="pins" data={pins} layers={layers} onPress={editWaypoint} />
       <MapSource id="alerting" data={alerting ? writeAlerting(alerting) : NO_FEATURES} layers={layers} />
-      <MapSource
-        id="dropped-pin"
-        data={writeFeatures(pin ? [spotAt(pin, { image: "dropped" })] : [])}
-        layers={layers}
-      />
     </>
   );
 }
@@ -108,6 +103,8 @@ export const MapOverlays = memo(function MapOverlays({ colours }: { colours: Map
       <RestOfPiece layers={layers} followed={followed} pieces={pieces} />
       <Trace layers={layers} />
       <TraceTail layers={layers} />
+      <Stations layers={layers} />
+      <Plan layers={layers} />
       <Rider layers={layers} />
     </>
   );

@@ -12,8 +12,8 @@ export interface MapCamera {
 }
 
 export interface MapCanvasProps {
-  /** An inline style or a style's URL. The children are drawn over either. */
-  baseStyle: StyleSpecification | string;
+  /** Always inline: a native map whose style URL fails draws nothing at all. The children are drawn over it. */
+  baseStyle: StyleSpecification;
   label: string;
   /** Set once the camera can be moved. */
   cameraRef: Ref<MapCamera>;
@@ -51,6 +51,7 @@ export const MAP_IMAGES: Record<string, number> = {
   voice: require("@/assets/pins/voice.png"),
   finish: require("@/assets/pins/finish.png"),
   dropped: require("@/assets/pins/dropped.png"),
+  start: require("@/assets/pins/start.png"),
   arrow: require("@/assets/pins/arrow.png"),
   riderMoving: require("@/assets/pins/rider-moving.png"),
   riderStill: require("@/assets/pins/rider-still.png"),

@@ -1,10 +1,12 @@
 import { type ReactElement, useMemo, useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
 
+import { useBaseStyle } from "@/hooks/queries/use-base-style";
 import { useInView } from "@/hooks/use-in-view";
 import { useNight } from "@/hooks/use-palette";
+import { underOverlays } from "@/lib/map/base-style";
 import { plainBaseStyle } from "@/lib/map/layers";
-import { dropPin, moveFocus, releaseCamera } from "@/store/map-store";
+import { dropPin, moveFocus, noteZoom, releaseCamera } from "@/store/map-store";
 import { MAP_COLOURS } from "@/theme/map-colours";
 
 import { CameraOperator } from "./camera-operator";
@@ -15,7 +17,9 @@ import type { MapCamera } from "./map-parts";
 export function RideMap(): ReactElement {
   const { t } = useTranslation();
   const colours = MAP_COLOURS[useNight() ? "night" : "day"];
-  const baseStyle = useMemo(() => plainBaseStyle(colours), [colours]);
+  const { style } = useBaseStyle();
+  const drawnStyle = useMemo(() => style && underOverlays(style), [style]);
+  const baseStyle = useMemo(() => drawnStyle ?? plainBaseStyle(colours), [drawnStyle, colours]);
   const inView = useInView();
   const [camera, setCamera] = useState<MapCamera | null>(null);
   const [handZoom, setHandZoom] = useState(0);
@@ -33,6 +37,7 @@ export function RideMap(): ReactElement {
         }}
         onSettle={(centre, zoom) => {
           moveFocus(centre);
+          noteZoom(zoom);
           if (movedByHand.current) setHandZoom(zoom);
           movedByHand.current = false;
         }}

@@ -10,5 +10,6 @@ interface DrawerLink {
 }
 
 export const DRAWER_LINKS = [
+  { href: "/vehicle", icon: "car-outline", title: "planning.vehicle.title" },
   { href: "/sos-contacts", icon: "medkit-outline", title: "sos.contacts.title" },
 ] as const satisfies DrawerLink[];

@@ -4,39 +4,23 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { useShallow } from "zustand/react/shallow";
 
+import { StartBanner } from "@/components/plan/start-banner";
 import { Button } from "@/components/ui/button";
-import { MapChip } from "@/components/ui/map-chip";
 import { attempt } from "@/hooks/attempt";
 import { useStartRide } from "@/hooks/use-start-ride";
 import { useLibraryStore } from "@/store/library-store";
-import { liftPin, useMapStore } from "@/store/map-store";
+import { usePlanStore } from "@/store/plan-store";
 import { shownRide, useRideStore } from "@/store/ride-store";
 import { stopAlertsOnly } from "@/tasks/ride-control";
-import type { LatLon } from "@/types/geo";
 
 import { AheadStrip } from "./ahead-strip";
 import { Banner } from "./banner";
 import type { Foldable } from "./fold-row";
 import { FollowPanel } from "./follow-panel";
-import { addWaypointAt } from "./map-buttons";
 import { PanelButton } from "./panel-button";
 import { RecordingPanel } from "./recording-panel";
 
 type Panel = "follow" | "recording";
-
-function PinPanel({ pin }: { pin: LatLon }): ReactElement {
-  const { t } = useTranslation();
-  const add = (): void => {
-    liftPin();
-    addWaypointAt(pin);
-  };
-  return (
-    <MapChip className="flex-row gap-1.5 p-1.5">
-      <PanelButton wide gold icon="flag" caption={t("ride.pin.add")} onPress={add} />
-      <PanelButton icon="close" caption={t("common.close")} label={t("ride.pin.remove")} onPress={liftPin} />
-    </MapChip>
-  );
-}
 
 function StartButtons(): ReactElement {
   const { t } = useTranslation();
@@ -83,7 +67,7 @@ export function RideDock(): ReactElement {
       alertsOnly: ride.alertsOnly,
     })),
   );
-  const pin = useMapStore((map) => map.pin);
+  const startSet = usePlanStore((plan) => plan.start !== null);
   const [opened, setOpened] = useState<Panel | null>(null);
   const fold = (panel: Panel): Foldable => ({
     open: opened === panel,
@@ -92,7 +76,7 @@ export function RideDock(): ReactElement {
 
   return (
     <>
-      {pin && <PinPanel pin={pin} />}
+      {startSet && <StartBanner />}
       <AheadStrip />
       {following && <FollowPanel {...fold("follow")} />}
       {!previewing && <RecordingPanel {...fold("recording")} />}
@@ -111,7 +95,7 @@ export function RideDock(): ReactElement {
           />
         </Banner>
       )}
-      {!following && !recording && !alertsOnly && !pin && <StartButtons />}
+      {!following && !recording && !alertsOnly && !startSet && <StartButtons />}
     </>
   );
 }

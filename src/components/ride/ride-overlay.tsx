@@ -3,13 +3,16 @@ import { useTranslation } from "react-i18next";
 import { type LayoutRectangle, ScrollView, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
+import { MapCredits } from "@/components/map/map-credits";
 import { OfflineBanner } from "@/components/navigation/offline-banner";
 import { DrawerButton } from "@/components/navigation/side-drawer";
+import { SearchButton } from "@/components/plan/search-button";
 import { RoundButton } from "@/components/ui/round-button";
 import { VoiceButton } from "@/components/voice/voice-button";
 import { useStartRide } from "@/hooks/use-start-ride";
 import { useTabBarInset } from "@/hooks/use-tab-bar-inset";
-import { setClearance, trackRider } from "@/store/map-store";
+import { setClearance, trackRider, useMapStore } from "@/store/map-store";
+import { usePlanStore } from "@/store/plan-store";
 import { useRideStore } from "@/store/ride-store";
 
 import { AlertsChip } from "./alerts-chip";
@@ -40,7 +43,11 @@ function PreviewBanner(): ReactElement {
 export function RideOverlay(): ReactElement {
   const { t } = useTranslation();
   const { top, left, right } = useSafeAreaInsets();
-  const bottom = useTabBarInset();
+  // The Route sheet takes the place of the tab bar, the dock and the foot row.
+  const planning = useMapStore((map) => map.pin !== null);
+  const sheetDp = usePlanStore((plan) => plan.sheetDp);
+  const tabBarDp = useTabBarInset();
+  const bottom = planning ? sheetDp : tabBarDp;
   const { record } = useStartRide();
   const previewing = useRideStore((ride) => ride.preview !== null);
   // The hazard card takes the top row's place, which leaves more of the map clear.
@@ -83,6 +90,7 @@ export function RideOverlay(): ReactElement {
           <View pointerEvents="box-none" className="flex-1 flex-row">
             <AlertsChip />
           </View>
+          <SearchButton />
         </View>
       )}
       <ScrollView className="grow-0" contentContainerClassName="gap-1.5">
@@ -96,18 +104,21 @@ export function RideOverlay(): ReactElement {
         className="min-h-[120px] flex-1 justify-between"
       >
         <SideButtons heightDp={alerting ? 0 : (clear?.height || Infinity) - FOOT_ROW_DP} />
-        <View pointerEvents="box-none" className="flex-row gap-2">
-          {!previewing && ridingUnrecorded && (
-            <RoundButton look="map" active icon="radio-button-on" label={t("ride.record.start")} onPress={record} />
-          )}
-          <View pointerEvents="none" className="flex-1" />
-          {!previewing && <VoiceButton />}
-          {!previewing && <MarkHereButton />}
-          <CameraButton />
-        </View>
+        {!planning && (
+          <View pointerEvents="box-none" className="flex-row gap-2">
+            {!previewing && ridingUnrecorded && (
+              <RoundButton look="map" active icon="radio-button-on" label={t("ride.record.start")} onPress={record} />
+            )}
+            <View pointerEvents="none" className="flex-1" />
+            {!previewing && <VoiceButton />}
+            {!previewing && <MarkHereButton />}
+            <CameraButton />
+          </View>
+        )}
       </View>
       <View className="gap-1">
-        <RideDock />
+        <MapCredits />
+        {!planning && <RideDock />}
       </View>
     </View>
   );

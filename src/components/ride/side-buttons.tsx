@@ -1,13 +1,14 @@
 import type { ComponentType, ReactElement } from "react";
 import { View } from "react-native";
 
+import { LayersButton } from "@/components/map/layers-sheet";
 import { SosButton } from "@/components/sos/sos-button";
 
 /** A map button and the gap after it. */
 const PITCH_DP = 64;
 
 /** Under SOS, most needed first. */
-const GIVING_WAY: ComponentType[] = [];
+const GIVING_WAY: ComponentType[] = [LayersButton];
 
 /** The column at the top right of the map. SOS is always there, and the rest as far as they fit in `heightDp`. */
 export function SideButtons({ heightDp }: { heightDp: number }): ReactElement {

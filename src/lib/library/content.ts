@@ -2,7 +2,8 @@ import { ALERT_RADIUS_M } from "@/constants/alerts";
 import { type LineMeasures, measureLine } from "@/lib/geo/polyline";
 import { sketchOf } from "@/lib/sketch/sketch-path";
 import type { LatLon, Polyline } from "@/types/geo";
-import type { SourceFile, Track, Trail, Waypoint } from "@/types/library";
+import type { Route, SourceFile, Track, Trail, Waypoint } from "@/types/library";
+import type { RoutePlan } from "@/types/plan";
 
 export interface NewLine {
   kind: Trail["kind"];
@@ -53,6 +54,10 @@ function summaryOf(line: Polyline): LineMeasures & { sketch: string } {
 
 export function recordedTrack({ line, ...labels }: FinishedRecording): Track {
   return { ...labels, ...summaryOf(line), kind: "track", source: "recorded", sourceFile: null, visible: true };
+}
+
+export function routeWithPlan({ line, ...labels }: FinishedRecording, plan: RoutePlan): Route {
+  return { ...labels, ...summaryOf(line), kind: "route", plan, sourceFile: null, visible: true };
 }
 
 export function importedTrail(

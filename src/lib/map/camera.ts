@@ -1,7 +1,7 @@
 import { headingBetween, metresBetween, wrapDegrees } from "@/lib/geo/sphere";
 import type { Fix, GeoBox, LatLon } from "@/types/geo";
 
-export type MapTarget = { bounds: GeoBox } | LatLon;
+export type MapTarget = { bounds: GeoBox } | (LatLon & { zoom?: number });
 
 /** In dp from the map's top: the panels cover what is above `top`, and the `bottom` below `top + height`. */
 export interface Clearance {
@@ -75,7 +75,7 @@ export function moveToTarget(target: MapTarget, clear: Clearance): CameraMove {
   const margin = Math.min(MARGIN_DP, Math.floor(clear.height / 4));
   const padding = { top: clear.top + margin, bottom: clear.bottom + margin, left: MARGIN_DP, right: MARGIN_DP };
   const still = { bearing: 0, padding, durationMs: 0 };
-  if (!("bounds" in target)) return { ...still, center: [target.lon, target.lat], zoom: RIDE_ZOOM };
+  if (!("bounds" in target)) return { ...still, center: [target.lon, target.lat], zoom: target.zoom ?? RIDE_ZOOM };
   const [west, east] = widened(target.bounds[0], target.bounds[2]);
   const [south, north] = widened(target.bounds[1], target.bounds[3]);
   return { ...still, bounds: [west, Math.max(-85, south), east, Math.min(85, north)] };

@@ -16,6 +16,9 @@ export type SourceId =
   | "trace"
   | "trace-tail"
   | "way-back"
+  | "planned"
+  | "stations"
+  | "fuel-stops"
   | "pins"
   | "alerting"
   | "dropped-pin"
@@ -111,6 +114,7 @@ export function overlayLayers(colours: MapColours, ridersPiece: number | null): 
       minzoom: 10,
       paint: { "line-color": ringColour, "line-width": ["case", IS_URGENT, 2.5, 1.25], "line-dasharray": [3, 2] },
     },
+    line("trails-halo", "trails", colours.ground, 7),
     line("trails", "trails", colours.trail, 4),
     line("ridden", "followed", colours.ridden, 5),
     line("trace", "trace", colours.rider, 3),
@@ -140,6 +144,10 @@ export function overlayLayers(colours: MapColours, ridersPiece: number | null): 
       type: "line",
       paint: { "line-color": colours.urgentRing, "line-width": 4, "line-dasharray": [1, 1] },
     },
+    line("planned-casing", "planned", colours.casing, 11),
+    line("planned", "planned", colours.ahead, 6.5),
+    pins("stations", "stations", IS_POINT, 0.65, 13),
+    pins("fuel-stops", "fuel-stops", IS_POINT, 1.1),
     pins("finish", "followed", IS_POINT, 0.9),
     pins("plain-pins", "pins", ["!", IS_URGENT], 0.9, 13),
     pins("urgent-pins", "pins", IS_URGENT, 1, 11),

@@ -19,7 +19,7 @@ export interface Measure {
   advice: string;
 }
 
-function measure(
+export function typedMeasure(
   storedUnit: Unit,
   unit: Unit,
   { min, max }: { min: number; max: number },
@@ -43,13 +43,13 @@ function measure(
 }
 
 export function radiusMeasure(units: Units): Measure {
-  return measure("m", UNITS_OF[units].short, ALERT_RADIUS_M, "waypoints.radius.range");
+  return typedMeasure("m", UNITS_OF[units].short, ALERT_RADIUS_M, "waypoints.radius.range");
 }
 
 export function offTrackMeasure(units: Units): Measure {
-  return measure("m", UNITS_OF[units].short, OFF_TRACK_M, "settings.offTrack.range");
+  return typedMeasure("m", UNITS_OF[units].short, OFF_TRACK_M, "settings.offTrack.range");
 }
 
 export function limitMeasure(units: Units): Measure {
-  return measure("kmh", UNITS_OF[units].speed, LIMIT_KMH, "waypoints.editor.limitRange");
+  return typedMeasure("kmh", UNITS_OF[units].speed, LIMIT_KMH, "waypoints.editor.limitRange");
 }

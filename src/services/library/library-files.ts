@@ -5,6 +5,7 @@ import {
   type LibraryContent,
   newestFirst,
   recordedTrack,
+  routeWithPlan,
   waypointWithDefaults,
 } from "@/lib/library/content";
 import { LibraryError } from "@/lib/library/library-error";
@@ -12,7 +13,8 @@ import { sealLine, unsealLine } from "@/lib/library/line-file";
 import { sealJson, unsealJson } from "@/lib/library/sealed-file";
 import type { Disk, KeyValues } from "@/services/storage/disk";
 import type { Polyline } from "@/types/geo";
-import type { Track, Trail, Waypoint } from "@/types/library";
+import type { Route, Track, Trail, Waypoint } from "@/types/library";
+import type { RoutePlan } from "@/types/plan";
 
 import { LibraryFolder, pathOn } from "./library-folder";
 import { createPacer } from "./pacer";
@@ -113,15 +115,12 @@ export class LibraryFiles {
 
   /** The same id again replaces the track. */
   addRecording(recording: FinishedRecording): Promise<Track> {
-    return this.inTurn(async () => {
-      const track = recordedTrack(recording);
-      await this.index.forget(track.id);
-      await this.folder.replace([
-        [pathOn("trails", track.id), sealJson(track)],
-        [pathOn("lines", track.id), sealLine(recording.line)],
-      ]);
-      return track;
-    });
+    return this.putTrail(recordedTrack(recording), recording.line);
+  }
+
+  /** The same id again replaces the route. */
+  addRoute(route: FinishedRecording, plan: RoutePlan): Promise<Route> {
+    return this.putTrail(routeWithPlan(route, plan), route.line);
   }
 
   updateTrail(id: string, change: TrailChange): Promise<Trail> {
@@ -162,6 +161,17 @@ export class LibraryFiles {
       const media = waypoints.flatMap(({ photoFile, audioFile }) => [photoFile ?? [], audioFile ?? []].flat());
       await this.folder.replace(edits);
       await this.folder.removeTogether([...paths, ...media]);
+    });
+  }
+
+  private putTrail<Kind extends Trail>(trail: Kind, line: Polyline): Promise<Kind> {
+    return this.inTurn(async () => {
+      await this.index.forget(trail.id);
+      await this.folder.replace([
+        [pathOn("trails", trail.id), sealJson(trail)],
+        [pathOn("lines", trail.id), sealLine(line)],
+      ]);
+      return trail;
     });
   }
 

@@ -1,5 +1,6 @@
 import { z } from "zod";
 
+import { routePlanSchema } from "@/lib/plan/plan-schema";
 import type { KeyValues } from "@/services/storage/disk";
 import type { Trail } from "@/types/library";
 
@@ -27,7 +28,7 @@ const indexSchema = z.object({
   trails: z.array(
     z.discriminatedUnion("kind", [
       summary.extend({ kind: z.literal("track"), source: z.enum(["imported", "recorded"]) }),
-      summary.extend({ kind: z.literal("route") }),
+      summary.extend({ kind: z.literal("route"), plan: routePlanSchema.optional() }),
     ]),
   ),
 });

@@ -3,6 +3,7 @@ jest.mock("react-native/Libraries/Vibration/Vibration", () => jest.requireActual
 jest.mock("../../../node_modules/expo-linking/build/ExpoLinking", () => jest.requireActual("../fakes/linking-module"));
 jest.mock("react-native-worklets", () => jest.requireActual("react-native-worklets/src/mock"));
 jest.mock("react-native-reanimated", () => jest.requireActual("react-native-reanimated/mock"));
+jest.mock("@gorhom/bottom-sheet", () => ({ __esModule: true, ...jest.requireActual("@gorhom/bottom-sheet/mock") }));
 jest.mock(
   "react-native-safe-area-context",
   () => jest.requireActual("react-native-safe-area-context/jest/mock").default,
