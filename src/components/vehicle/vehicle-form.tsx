@@ -57,7 +57,7 @@ export function VehicleForm(): ReactElement {
     leaveScreen();
   });
 
-  const number = { control, inputMode: "decimal", selectTextOnFocus: true } as const;
+  const number = { control, inputMode: "decimal" } as const;
   const percent = { ...number, unit: t("planning.vehicle.percentSign") };
   return (
     <Screen

@@ -30,6 +30,7 @@ const LEAST_RIDE_ZOOM = 11;
 /** Just under the time between fixes, so that the map glides. */
 const GLIDE_MS = 900;
 const MARGIN_DP = 44;
+const BUTTON_COLUMN_DP = 80;
 const LEAST_SPAN_DEG = 0.004;
 /** Slower than this, or over a shorter way, a GPS heading is noise. */
 const HEADING_SPEED_MPS = 1;
@@ -78,7 +79,11 @@ export function moveToTarget(target: MapTarget, clear: Clearance): CameraMove {
   if (!("bounds" in target)) return { ...still, center: [target.lon, target.lat], zoom: target.zoom ?? RIDE_ZOOM };
   const [west, east] = widened(target.bounds[0], target.bounds[2]);
   const [south, north] = widened(target.bounds[1], target.bounds[3]);
-  return { ...still, bounds: [west, Math.max(-85, south), east, Math.min(85, north)] };
+  return {
+    ...still,
+    padding: { ...padding, right: BUTTON_COLUMN_DP },
+    bounds: [west, Math.max(-85, south), east, Math.min(85, north)],
+  };
 }
 
 /** The box around them all, the short way round the globe. */
