@@ -5,7 +5,11 @@ import type { ExpoConfig } from "expo/config";
 import { type ConfigPlugin, withAndroidManifest } from "expo/config-plugins";
 
 import { version } from "./package.json";
+import { permissions as de } from "./src/i18n/de/permissions";
 import { permissions } from "./src/i18n/en/permissions";
+import { permissions as es } from "./src/i18n/es/permissions";
+import { permissions as fr } from "./src/i18n/fr/permissions";
+import { permissions as pt } from "./src/i18n/pt/permissions";
 
 const APP_ID = "com.offroadgps.app";
 const GPX_UTI = "com.topografix.gpx";
@@ -23,11 +27,25 @@ const withStorageForOldCameras: ConfigPlugin = (base) =>
     return mod;
   });
 
+function iosTexts(texts: Record<keyof typeof permissions, string>): { ios: Record<string, string> } {
+  return {
+    ios: {
+      NSLocationWhenInUseUsageDescription: texts.location,
+      NSLocationAlwaysAndWhenInUseUsageDescription: texts.backgroundLocation,
+      NSLocationAlwaysUsageDescription: texts.backgroundLocation,
+      NSCameraUsageDescription: texts.camera,
+      NSPhotoLibraryUsageDescription: texts.photos,
+      NSMicrophoneUsageDescription: texts.microphone,
+    },
+  };
+}
+
 const config: ExpoConfig = {
   name: "Off Road GPS",
   slug: "off-road-gps",
   scheme: "offroadgps",
   version,
+  locales: { en: iosTexts(permissions), es: iosTexts(es), fr: iosTexts(fr), pt: iosTexts(pt), de: iosTexts(de) },
   orientation: "portrait",
   userInterfaceStyle: "automatic",
   icon: "./assets/images/icon.png",

@@ -3,7 +3,11 @@ import "intl-pluralrules";
 
 import { createInstance } from "i18next";
 
+import { de } from "./de";
 import { en } from "./en";
+import { es } from "./es";
+import { fr } from "./fr";
+import { pt } from "./pt";
 
 declare module "i18next" {
   interface CustomTypeOptions {
@@ -17,7 +21,13 @@ export const translator = createInstance();
 void translator.init({
   lng: "en",
   fallbackLng: "en",
-  resources: { en: { translation: en } },
+  resources: {
+    en: { translation: en },
+    es: { translation: es },
+    fr: { translation: fr },
+    pt: { translation: pt },
+    de: { translation: de },
+  },
   initAsync: false,
   interpolation: { escapeValue: false },
 });

@@ -189,3 +189,18 @@ describe("with no ride started", () => {
     expect([phone.feeds, phone.spoken]).toEqual([[], []]);
   });
 });
+
+test("a ride starts in the phone's language, and a headless start speaks the one that the rider chose", async () => {
+  device.locale = "fr-FR";
+  const app = await withWashout();
+  await app.startAlertsOnly();
+  const notification = () => [...device.registeredTasks.values()][0].foregroundService?.notificationTitle;
+  expect(notification()).toBe("Sortie en cours");
+
+  await app.changeSettings({ language: "de" });
+  await phone.settle();
+  expect(notification()).toBe("Fahrt läuft");
+  killAndRelaunch();
+  await drive(-600, 0);
+  expect(phone.spoken).toEqual(["Auswaschung. Dry creek. 200 Meter."]);
+});

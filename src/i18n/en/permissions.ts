@@ -4,5 +4,5 @@ export const permissions = {
   backgroundLocation: "Your position is used to keep recording and warning you of hazards while the phone is locked.",
   camera: "The camera is used to take a photo of a waypoint.",
   photos: "Your photos are used to add a picture to a waypoint.",
-  microphone: "The microphone is used to record voice clips for your group.",
+  microphone: "The microphone is used to record voice notes.",
 } as const;

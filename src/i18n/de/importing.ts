@@ -1,0 +1,36 @@
+export const importing = {
+  refused: {
+    empty: "Keine Trackdaten gefunden",
+    tooLarge: "Die Datei überschreitet das Limit von {{limit, number}} MB",
+    tooManyPoints: "Die Datei überschreitet das Limit von {{limit, number}} Punkten",
+    tooDeep: "Die Datei ist tiefer als {{limit, number}} Ebenen verschachtelt",
+    malformed: "Die Datei ist ab Zeile {{line, number}} beschädigt",
+    unreadable: "Die Datei ist nicht lesbar",
+    unsaved: "Die Datei wurde nicht gespeichert. Gib Speicher frei.",
+  },
+  warning: {
+    cutOff: "Die Datei ist abgeschnitten. Nur der Teil davor wurde gelesen.",
+    skipped_one: "{{count, number}} Punkt ohne gültige Position wurde ausgelassen.",
+    skipped_other: "{{count, number}} Punkte ohne gültige Position wurden ausgelassen.",
+    unclearTime: "Unklare Zeiten wie „{{example}}“ wurden ausgelassen. Schreibe das Jahr zuerst: 2025-03-14 09:30.",
+  },
+  fault: {
+    damaged: "Eine beschädigte Datei wurde beiseitegelegt. Der Rest der Bibliothek ist sicher.",
+    newer: "Ein Teil der Bibliothek stammt von einer neueren Version. Aktualisiere die App.",
+    unreadable: "Ein Teil der Bibliothek war nicht lesbar. Nichts wurde geändert.",
+    missing: "Dieser Eintrag ist nicht mehr in der Bibliothek.",
+  },
+  sharedText: "Geteilter Text",
+  recoveredTrack: "Wiederhergestellter Track",
+  sample: {
+    name: "Beispielstrecke (erfunden)",
+    notes: "Strecke und Gefahren sind zum Ausprobieren erfunden. Fahre sie nicht.",
+    description: "Für die Beispielstrecke erfunden.",
+    washout: "Trockener Bach",
+    village: "Dorf",
+    fuel: "Spritfässer",
+    hairpin: "Enge Kehre",
+    drop: "Steiler Abhang",
+    camp: "Hochlager",
+  },
+};

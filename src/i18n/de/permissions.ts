@@ -1,0 +1,7 @@
+export const permissions = {
+  location: "Deine Position dient dazu, Tracks zu folgen, Fahrten aufzuzeichnen und vor Gefahren zu warnen.",
+  backgroundLocation: "Deine Position dient dazu, auch bei gesperrtem Telefon aufzuzeichnen und zu warnen.",
+  camera: "Die Kamera dient dazu, einen Wegpunkt zu fotografieren.",
+  photos: "Deine Fotos dienen dazu, einem Wegpunkt ein Bild hinzuzufügen.",
+  microphone: "Das Mikrofon dient dazu, Sprachnotizen aufzunehmen.",
+};

@@ -1,0 +1,36 @@
+export const importing = {
+  refused: {
+    empty: "No se encontraron datos de track",
+    tooLarge: "El archivo supera el límite de {{limit, number}} MB",
+    tooManyPoints: "El archivo supera el límite de {{limit, number}} puntos",
+    tooDeep: "El archivo supera el límite de {{limit, number}} niveles de anidación",
+    malformed: "El archivo está dañado a partir de la línea {{line, number}}",
+    unreadable: "No se pudo leer el archivo",
+    unsaved: "No se pudo guardar el archivo. Libera espacio y reintenta.",
+  },
+  warning: {
+    cutOff: "El archivo está cortado. Solo se leyó hasta el corte.",
+    skipped_one: "Se omitió {{count, number}} punto sin posición válida.",
+    skipped_other: "Se omitieron {{count, number}} puntos sin posición válida.",
+    unclearTime: "Se omitieron fechas ambiguas como «{{example}}». Pon el año primero: 2025-03-14 09:30.",
+  },
+  fault: {
+    damaged: "Se apartó un archivo dañado. El resto de la biblioteca está a salvo.",
+    newer: "Parte de la biblioteca es de una versión más nueva. Actualiza la app para verla.",
+    unreadable: "No se pudo leer parte de la biblioteca. No se cambió nada.",
+    missing: "Ya no está en tu biblioteca.",
+  },
+  sharedText: "Texto compartido",
+  recoveredTrack: "Track recuperado",
+  sample: {
+    name: "Pista de ejemplo (ficticia)",
+    notes: "Esta pista y sus peligros son ficticios, para probar la app. No la recorras.",
+    description: "Ficticio, para la pista de ejemplo.",
+    washout: "Arroyo seco",
+    village: "Pueblo",
+    fuel: "Bidones de gasolina",
+    hairpin: "Curva cerrada",
+    drop: "Bajada fuerte",
+    camp: "Campamento alto",
+  },
+};

@@ -1,0 +1,36 @@
+export const importing = {
+  refused: {
+    empty: "Aucune donnée de trace trouvée",
+    tooLarge: "Ce fichier dépasse la limite de {{limit, number}} Mo",
+    tooManyPoints: "Ce fichier dépasse la limite de {{limit, number}} points",
+    tooDeep: "Ce fichier dépasse la limite de {{limit, number}} niveaux d'imbrication",
+    malformed: "Ce fichier est endommagé à partir de la ligne {{line, number}}",
+    unreadable: "Ce fichier est illisible",
+    unsaved: "Ce fichier n'a pas pu être enregistré. Libérez de l'espace.",
+  },
+  warning: {
+    cutOff: "Ce fichier est tronqué. Seul le début a été lu.",
+    skipped_one: "{{count, number}} point sans position valide a été ignoré.",
+    skipped_other: "{{count, number}} points sans position valide ont été ignorés.",
+    unclearTime: "Les dates ambiguës comme « {{example}} » sont ignorées. Mettez l'année d'abord : 2025-03-14 09:30.",
+  },
+  fault: {
+    damaged: "Un fichier endommagé a été mis de côté. Le reste de la bibliothèque est intact.",
+    newer: "Une partie de la bibliothèque vient d'une version plus récente. Mettez l'appli à jour.",
+    unreadable: "Une partie de la bibliothèque est illisible. Rien n'a été modifié.",
+    missing: "Cet élément n'est plus dans la bibliothèque.",
+  },
+  sharedText: "Texte partagé",
+  recoveredTrack: "Trace récupérée",
+  sample: {
+    name: "Piste d'exemple (fictive)",
+    notes: "Cette piste et ses dangers sont fictifs, pour essayer l'appli. Ne la parcourez pas.",
+    description: "Fictif, pour la piste d'exemple.",
+    washout: "Oued à sec",
+    village: "Village",
+    fuel: "Fûts de carburant",
+    hairpin: "Épingle serrée",
+    drop: "Descente raide",
+    camp: "Camp d'altitude",
+  },
+};

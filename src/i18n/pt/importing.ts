@@ -1,0 +1,36 @@
+export const importing = {
+  refused: {
+    empty: "Nenhum dado de trilha encontrado",
+    tooLarge: "O arquivo passa do limite de {{limit, number}} MB",
+    tooManyPoints: "O arquivo passa do limite de {{limit, number}} pontos",
+    tooDeep: "O arquivo passa do limite de {{limit, number}} níveis de aninhamento",
+    malformed: "O arquivo está danificado a partir da linha {{line, number}}",
+    unreadable: "Não foi possível ler o arquivo",
+    unsaved: "Não foi possível salvar o arquivo. Libere espaço e tente de novo.",
+  },
+  warning: {
+    cutOff: "O arquivo está cortado. Só foi lido até o corte.",
+    skipped_one: "{{count, number}} ponto sem posição válida foi omitido.",
+    skipped_other: "{{count, number}} pontos sem posição válida foram omitidos.",
+    unclearTime: "Datas ambíguas como “{{example}}” foram omitidas. Ponha o ano primeiro: 2025-03-14 09:30.",
+  },
+  fault: {
+    damaged: "Um arquivo danificado foi separado. O resto da biblioteca está a salvo.",
+    newer: "Parte da biblioteca é de uma versão mais nova. Atualize o app para vê-la.",
+    unreadable: "Não foi possível ler parte da biblioteca. Nada foi alterado.",
+    missing: "Este item não está mais na biblioteca.",
+  },
+  sharedText: "Texto compartilhado",
+  recoveredTrack: "Trilha recuperada",
+  sample: {
+    name: "Trilha de exemplo (fictícia)",
+    notes: "Esta trilha e seus perigos são fictícios, para testar o app. Não a percorra.",
+    description: "Fictício, para a trilha de exemplo.",
+    washout: "Riacho seco",
+    village: "Vila",
+    fuel: "Tambores de combustível",
+    hairpin: "Curva fechada",
+    drop: "Descida íngreme",
+    camp: "Acampamento alto",
+  },
+};
