@@ -1,4 +1,3 @@
-import { type Href, router } from "expo-router";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
@@ -17,7 +16,6 @@ interface RouteActions {
   saved: boolean;
   save(): Promise<void>;
   navigate(): Promise<void>;
-  download(): Promise<void>;
 }
 
 /** The follower and the corridor both work from the Library, so each action saves the route first. */
@@ -52,6 +50,5 @@ export function useRouteActions(route: PlannedRoute | null, fuel: FuelPlan, plac
       endPlanning();
       return follow(trailId);
     }),
-    download: onceSaved((trailId) => router.push(`/offline?trailId=${trailId}` as Href)),
   };
 }

@@ -67,7 +67,6 @@ export const planning = {
     navigate: "Navegar",
     saved: "Guardada",
     savedNotice: "Guardada en la Biblioteca, en Rutas",
-    download: "Descargar corredor",
     nameTo: "Ruta a {{place}}",
     nameByProfile: "Ruta {{profile}}, {{distance}}",
     planned: "Planificada el {{date}}",

@@ -67,7 +67,6 @@ export const planning = {
     navigate: "Navegar",
     saved: "Salva",
     savedNotice: "Salva na Biblioteca, em Rotas",
-    download: "Baixar corredor",
     nameTo: "Rota para {{place}}",
     nameByProfile: "Rota {{profile}}, {{distance}}",
     planned: "Planejada em {{date}}",
