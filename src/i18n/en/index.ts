@@ -1,7 +1,11 @@
+import { account } from "./account";
 import { backend } from "./backend";
 import { common } from "./common";
+import { group } from "./group";
 import { importing } from "./importing";
 import { library } from "./library";
+import { live } from "./live";
+import { offline } from "./offline";
 import { planning } from "./planning";
 import { ride } from "./ride";
 import { settings } from "./settings";
@@ -13,10 +17,14 @@ import { voice } from "./voice";
 import { waypoints } from "./waypoints";
 
 export const en = {
+  account,
   backend,
   common,
+  group,
   importing,
   library,
+  live,
+  offline,
   planning,
   ride,
   settings,

@@ -1,9 +1,13 @@
 import type { Translation } from "@/i18n/translation";
 
+import { account } from "./account";
 import { backend } from "./backend";
 import { common } from "./common";
+import { group } from "./group";
 import { importing } from "./importing";
 import { library } from "./library";
+import { live } from "./live";
+import { offline } from "./offline";
 import { planning } from "./planning";
 import { ride } from "./ride";
 import { settings } from "./settings";
@@ -15,10 +19,14 @@ import { voice } from "./voice";
 import { waypoints } from "./waypoints";
 
 export const es: Translation = {
+  account,
   backend,
   common,
+  group,
   importing,
   library,
+  live,
+  offline,
   planning,
   ride,
   settings,
