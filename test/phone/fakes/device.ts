@@ -1,5 +1,8 @@
 import type { LocationObject, LocationTaskOptions } from "expo-location";
 
+import { newKeychain } from "./keychain";
+import { newMapStorage } from "./map-storage";
+
 export const isAndroid = process.env.EXPO_OS === "android";
 
 export interface Playing {
@@ -92,6 +95,8 @@ export function newDevice() {
     keyValues: new Map<string, string>(),
     /** How AsyncStorage behaves. */
     keyValueStore: "works" as Behaviour,
+    keychain: newKeychain(),
+    mapStorage: newMapStorage(),
 
     network: "WIFI" as "WIFI" | "CELLULAR" | "NONE",
     microphone: "works" as "works" | "denied" | "busy",
