@@ -6,26 +6,18 @@ import { writeFollowed } from "@/lib/map/followed-shapes";
 import type { Breather, Piece } from "@/lib/map/line-pieces";
 import { NO_FEATURES } from "@/lib/map/shapes";
 import { drawTrails, nearestTrails, planTrails, type TrailTexts } from "@/lib/map/trail-shapes";
+import { createPacer } from "@/services/library/pacer";
 import { notifier } from "@/services/notifier";
 import { loadLine, useLibraryStore } from "@/store/library-store";
 import { useMapStore } from "@/store/map-store";
 import { shownRide, useRideStore } from "@/store/ride-store";
 import type { FollowedLine } from "@/types/ride";
 
-/** Work gives way to the screen after this long. A timer costs a frame, so it is not set for every small trail. */
-const SLICE_MS = 24;
-
-/** Runs work that gives way to the screen, and returns the call that ends it. */
-function inSlices(work: (breathe: Breather) => Promise<void>): () => void {
+/** Runs paced work for an effect, and returns the cleanup that calls it off. */
+function untilCleanup(work: (breathe: Breather) => Promise<void>): () => void {
   let wanted = true;
-  let sliceStart = performance.now();
-  void work(async () => {
-    if (performance.now() - sliceStart > SLICE_MS) {
-      await new Promise((resume) => setTimeout(resume));
-      sliceStart = performance.now();
-    }
-    return wanted;
-  });
+  const pause = createPacer();
+  void work(() => pause().then(() => wanted));
   return () => {
     wanted = false;
   };
@@ -45,7 +37,7 @@ export function useTrailsData(): string {
 
   useEffect(
     () =>
-      inSlices(async (breathe) => {
+      untilCleanup(async (breathe) => {
         const plan = planTrails(trails, nearestIds.split(","));
         const unread = await drawTrails(plan, { texts, loadLine, breathe, show: setData });
         const names = trails.filter(({ id }) => unread.includes(id)).map(({ name }) => name);
@@ -60,7 +52,7 @@ export function useFollowedData(followed: FollowedLine | null, pieces: Piece[]):
   const [written, setWritten] = useState<{ pieces: Piece[]; data: string } | null>(null);
   useEffect(() => {
     if (!followed) return;
-    return inSlices(async (breathe) => {
+    return untilCleanup(async (breathe) => {
       const data = await writeFollowed(followed, pieces, breathe);
       if (data) setWritten({ pieces, data });
     });
