@@ -1,1 +1,1 @@
-export const offline = {};
+export const offline = { title: "Offline-Karten" };

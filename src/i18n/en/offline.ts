@@ -1,1 +1,1 @@
-export const offline = {} as const;
+export const offline = { title: "Offline maps" } as const;
