@@ -51,6 +51,7 @@ test.each([
 
 test("the emergency number is the region's, else 112", () => {
   expect(["US", "AU", "GB", "DE", "419", null].map(emergencyNumberOf).join(" ")).toBe("911 000 999 112 112 112");
+  expect(["MA", "NA", "MN", "UZ"].map(emergencyNumberOf).join(" ")).toBe("177 10111 102 02");
 });
 
 test("a typed emergency number keeps its leading zeros and holds nothing but digits", () => {
