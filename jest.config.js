@@ -11,6 +11,7 @@ const FAKES = {
   "expo-localization": "expo-localization.ts",
   "expo-location": "expo-location.ts",
   "expo-network": "expo-network.ts",
+  "expo-secure-store": "expo-secure-store.ts",
   "expo-sms": "expo-sms.ts",
   "expo-sharing": "expo-sharing.ts",
   "expo-speech": "expo-speech.ts",

@@ -2,6 +2,7 @@ import { useFonts } from "expo-font";
 import { useEffect, useState } from "react";
 
 import { translator } from "@/i18n/translator";
+import { loadAccount } from "@/store/account-store";
 import { loadLayers } from "@/store/layers-store";
 import { loadLibrary } from "@/store/library-store";
 import { loadSosSetup } from "@/store/sos-store";
@@ -23,6 +24,7 @@ export function useAppReady(): boolean {
       attempt(loadSosSetup(), translator.t("sos.contacts.unreadable")),
       attempt(loadLayers()),
       attempt(loadVehicle()),
+      loadAccount(),
     ]).then(() => setStoresLoaded(true));
   }, []);
 

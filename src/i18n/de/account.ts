@@ -1,1 +1,45 @@
-export const account = {};
+export const account = {
+  title: "Konto",
+  noServer: {
+    title: "Gruppen brauchen einen Server",
+    body: "Diese App hat keinen Server, also keine Konten und Gruppen. Folgen, Aufzeichnen und Warnungen gehen auch ohne.",
+  },
+  unreadable: "Deine gespeicherte Anmeldung war nicht lesbar. Versuche es erneut oder melde dich neu an.",
+  phone: {
+    title: "Anmelden oder registrieren",
+    about: "Nur Gruppen brauchen ein Konto. Andere sehen deine Nummer nie.",
+    label: "Telefonnummer",
+    hint: "Beginne mit + und der Ländervorwahl.",
+    send: "Code senden",
+    failed: "Code nicht gesendet",
+  },
+  recover: {
+    title: "Konto wiederherstellen",
+    about: "Neues Handy? Gib oben dieselbe Nummer ein. Name und Gruppe kommen zurück.",
+  },
+  code: {
+    title: "Gib deinen Code ein",
+    about: "Wir haben eine SMS an {{phone}} gesendet.",
+    label: "SMS-Code",
+    invalid: "Gib die {{length}} Ziffern aus der SMS ein.",
+    resend: "Neuen Code senden",
+    resendIn: "Neuer Code in {{seconds}} s",
+    changeNumber: "Nummer ändern",
+    failed: "Anmeldung fehlgeschlagen",
+  },
+  signIn: "Anmelden",
+  signedIn: "Angemeldet",
+  name: {
+    ask: "Wie soll deine Gruppe dich nennen?",
+    title: "Dein Name",
+    about: "Deine Gruppe sieht ihn in der Liste und auf der Karte.",
+    label: "Anzeigename",
+    invalid: "Gib einen Namen mit 1 bis {{most}} Zeichen in einer Zeile ein.",
+    later: "Später",
+  },
+  signOut: {
+    action: "Abmelden",
+    title: "Abmelden?",
+    body: "Dieses Handy teilt deine Position nicht mehr und spielt keinen Gruppenfunk mehr. Deine Bibliothek bleibt.",
+  },
+};

@@ -1,1 +1,62 @@
-export const group = {};
+export const group = {
+  title: "Gruppe",
+  prompt: {
+    title: "Melde dich an und fahrt zusammen",
+    body: "Sieh deine Freunde auf der Karte und sprich unterwegs mit ihnen. Eine Telefonnummer genügt.",
+  },
+  join: {
+    title: "Einer Gruppe beitreten",
+    label: "Gruppencode",
+    invalid: "Gib die {{length}} Buchstaben und Ziffern des Codes ein.",
+    action: "Beitreten",
+    failed: "Beitritt fehlgeschlagen",
+  },
+  create: {
+    title: "Eigene Gruppe gründen",
+    label: "Gruppenname",
+    action: "Gruppe erstellen",
+    failed: "Gruppe nicht erstellt",
+  },
+  invite: {
+    action: "Code teilen",
+    message: "Tritt „{{name}}“ in Off Road GPS bei, mit dem Code {{code}}",
+    copied: "Code kopiert",
+  },
+  members: {
+    title: "Mitglieder",
+    waiting: "Die Liste erscheint, sobald der Server erreichbar ist.",
+    alone: "Noch niemand sonst. Teile den Code, um einzuladen.",
+    you: "Du",
+    owner: "Leitung",
+    stale: "Veraltet",
+    hidden: "Teilt nicht",
+    noPosition: "Noch keine Position",
+    seenNow: "Gerade gesehen",
+    seenMinutes: "Vor {{minutes}} Min. gesehen",
+    seenHours: "Vor {{hours}} Std. gesehen",
+  },
+  remove: {
+    named: "{{name}} entfernen",
+    title: "{{name}} entfernen?",
+    body: "Der Zugang endet sofort, und die Gruppe bekommt einen neuen Code.",
+    action: "Entfernen",
+    failed: "Mitglied nicht entfernt",
+  },
+  leave: {
+    action: "Gruppe verlassen",
+    title: "„{{name}}“ verlassen?",
+    body: "Du teilst deine Position nicht mehr und brauchst den Code, um zurückzukommen.",
+    bodyOwner: "Wer zuerst beigetreten ist, übernimmt die Leitung. Bleibt niemand, wird die Gruppe geschlossen.",
+  },
+  close: {
+    action: "Gruppe schließen",
+    title: "„{{name}}“ schließen?",
+    body: "Sie endet für alle. Positionen und Sprachnachrichten werden gelöscht.",
+    failed: "Gruppe nicht geschlossen",
+  },
+  lost: {
+    removed: "Die Leitung hat dich aus „{{name}}“ entfernt.",
+    closed: "Die Leitung hat „{{name}}“ geschlossen.",
+    unknown: "Du bist nicht mehr in „{{name}}“.",
+  },
+};

@@ -1,1 +1,45 @@
-export const account = {} as const;
+export const account = {
+  title: "Account",
+  noServer: {
+    title: "Groups need a server",
+    body: "This copy of the app has no server, so it has no accounts or groups. Following, recording and alerts work without one.",
+  },
+  unreadable: "Your saved sign-in could not be read. Try again, or sign in anew.",
+  phone: {
+    title: "Sign in or register",
+    about: "Only groups need an account. Other riders never see your number.",
+    label: "Phone number",
+    hint: "Start with + and the country code.",
+    send: "Send code",
+    failed: "Couldn't send the code",
+  },
+  recover: {
+    title: "Recover your account",
+    about: "On a new phone? Enter the same number above. Your name and group come back.",
+  },
+  code: {
+    title: "Enter your code",
+    about: "We sent an SMS to {{phone}}.",
+    label: "SMS code",
+    invalid: "Enter the {{length}} digits from the SMS.",
+    resend: "Send a new code",
+    resendIn: "Send a new code in {{seconds}} s",
+    changeNumber: "Change number",
+    failed: "Couldn't sign in",
+  },
+  signIn: "Sign in",
+  signedIn: "Signed in",
+  name: {
+    ask: "What should your group call you?",
+    title: "Your name",
+    about: "Your group sees it in the list and on the map.",
+    label: "Display name",
+    invalid: "Enter a name of 1 to {{most}} characters, on one line.",
+    later: "Not now",
+  },
+  signOut: {
+    action: "Sign out",
+    title: "Sign out?",
+    body: "This phone stops sharing your position and playing your group's talk. Your library stays.",
+  },
+} as const;

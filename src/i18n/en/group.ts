@@ -1,1 +1,62 @@
-export const group = {} as const;
+export const group = {
+  title: "Group",
+  prompt: {
+    title: "Sign in to ride together",
+    body: "See your friends on the map and talk to them as you ride. All you need is a phone number.",
+  },
+  join: {
+    title: "Join a group",
+    label: "Join code",
+    invalid: "Enter the {{length}} letters and digits of the code.",
+    action: "Join",
+    failed: "Couldn't join the group",
+  },
+  create: {
+    title: "Start your own",
+    label: "Group name",
+    action: "Create group",
+    failed: "Couldn't create the group",
+  },
+  invite: {
+    action: "Share code",
+    message: "Join “{{name}}” in Off Road GPS with the code {{code}}",
+    copied: "Code copied",
+  },
+  members: {
+    title: "Members",
+    waiting: "The list appears once the server is reached.",
+    alone: "Nobody else yet. Share the code to bring them in.",
+    you: "You",
+    owner: "Owner",
+    stale: "Stale",
+    hidden: "Not sharing",
+    noPosition: "No position yet",
+    seenNow: "Seen just now",
+    seenMinutes: "Seen {{minutes}} min ago",
+    seenHours: "Seen {{hours}} h ago",
+  },
+  remove: {
+    named: "Remove {{name}}",
+    title: "Remove {{name}}?",
+    body: "They are cut off at once, and the group gets a new join code.",
+    action: "Remove",
+    failed: "Couldn't remove the member",
+  },
+  leave: {
+    action: "Leave group",
+    title: "Leave “{{name}}”?",
+    body: "You stop sharing your position, and need the code to come back.",
+    bodyOwner: "The member who joined first becomes the owner. With nobody left, the group closes.",
+  },
+  close: {
+    action: "Close group",
+    title: "Close “{{name}}”?",
+    body: "It ends for everyone. Its positions and voice messages are deleted.",
+    failed: "Couldn't close the group",
+  },
+  lost: {
+    removed: "The owner removed you from “{{name}}”.",
+    closed: "The owner closed “{{name}}”.",
+    unknown: "You are no longer in “{{name}}”.",
+  },
+} as const;

@@ -1,1 +1,45 @@
-export const account = {};
+export const account = {
+  title: "Cuenta",
+  noServer: {
+    title: "Los grupos necesitan un servidor",
+    body: "Esta copia de la app no tiene servidor, así que no hay cuentas ni grupos. El seguimiento, la grabación y los avisos funcionan sin él.",
+  },
+  unreadable: "No se pudo leer tu sesión guardada. Reinténtalo o inicia sesión de nuevo.",
+  phone: {
+    title: "Inicia sesión o regístrate",
+    about: "Solo los grupos necesitan una cuenta. Los demás nunca ven tu número.",
+    label: "Teléfono",
+    hint: "Empieza con + y el prefijo del país.",
+    send: "Enviar código",
+    failed: "No se pudo enviar el código",
+  },
+  recover: {
+    title: "Recupera tu cuenta",
+    about: "¿Teléfono nuevo? Escribe arriba el mismo número. Recuperas tu nombre y tu grupo.",
+  },
+  code: {
+    title: "Escribe tu código",
+    about: "Enviamos un SMS al {{phone}}.",
+    label: "Código SMS",
+    invalid: "Escribe los {{length}} dígitos del SMS.",
+    resend: "Enviar otro código",
+    resendIn: "Enviar otro código en {{seconds}} s",
+    changeNumber: "Cambiar el número",
+    failed: "No se pudo iniciar sesión",
+  },
+  signIn: "Iniciar sesión",
+  signedIn: "Sesión iniciada",
+  name: {
+    ask: "¿Cómo te llamará tu grupo?",
+    title: "Tu nombre",
+    about: "Tu grupo lo ve en la lista y en el mapa.",
+    label: "Nombre visible",
+    invalid: "Escribe un nombre de 1 a {{most}} caracteres, en una línea.",
+    later: "Ahora no",
+  },
+  signOut: {
+    action: "Cerrar sesión",
+    title: "¿Cerrar sesión?",
+    body: "Este teléfono deja de compartir tu posición y de reproducir la voz del grupo. Tu biblioteca se conserva.",
+  },
+};

@@ -1,1 +1,62 @@
-export const group = {};
+export const group = {
+  title: "Grupo",
+  prompt: {
+    title: "Inicia sesión para ir en grupo",
+    body: "Ve a tus amigos en el mapa y habla con ellos en ruta. Solo necesitas un número de teléfono.",
+  },
+  join: {
+    title: "Únete a un grupo",
+    label: "Código del grupo",
+    invalid: "Escribe las {{length}} letras y cifras del código.",
+    action: "Unirse",
+    failed: "No se pudo entrar en el grupo",
+  },
+  create: {
+    title: "Crea el tuyo",
+    label: "Nombre del grupo",
+    action: "Crear grupo",
+    failed: "No se pudo crear el grupo",
+  },
+  invite: {
+    action: "Compartir el código",
+    message: "Únete a «{{name}}» en Off Road GPS con el código {{code}}",
+    copied: "Código copiado",
+  },
+  members: {
+    title: "Miembros",
+    waiting: "La lista aparece al conectar con el servidor.",
+    alone: "Aún no hay nadie más. Comparte el código para invitar.",
+    you: "Tú",
+    owner: "Propietario",
+    stale: "Sin actualizar",
+    hidden: "No comparte",
+    noPosition: "Aún sin posición",
+    seenNow: "Visto ahora",
+    seenMinutes: "Visto hace {{minutes}} min",
+    seenHours: "Visto hace {{hours}} h",
+  },
+  remove: {
+    named: "Expulsar a {{name}}",
+    title: "¿Expulsar a {{name}}?",
+    body: "Pierde el acceso al instante y el grupo recibe un código nuevo.",
+    action: "Expulsar",
+    failed: "No se pudo expulsar al miembro",
+  },
+  leave: {
+    action: "Salir del grupo",
+    title: "¿Salir de «{{name}}»?",
+    body: "Dejas de compartir tu posición y necesitarás el código para volver.",
+    bodyOwner: "El miembro más antiguo pasa a ser el propietario. Si no queda nadie, el grupo se cierra.",
+  },
+  close: {
+    action: "Cerrar el grupo",
+    title: "¿Cerrar «{{name}}»?",
+    body: "Termina para todos. Se borran sus posiciones y mensajes de voz.",
+    failed: "No se pudo cerrar el grupo",
+  },
+  lost: {
+    removed: "El propietario te expulsó de «{{name}}».",
+    closed: "El propietario cerró «{{name}}».",
+    unknown: "Ya no estás en «{{name}}».",
+  },
+};

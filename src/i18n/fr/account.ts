@@ -1,1 +1,45 @@
-export const account = {};
+export const account = {
+  title: "Compte",
+  noServer: {
+    title: "Les groupes ont besoin d'un serveur",
+    body: "Cette copie de l'application n'a pas de serveur, donc ni comptes ni groupes. Le suivi, l'enregistrement et les alertes fonctionnent sans.",
+  },
+  unreadable: "Votre session enregistrée n'a pas pu être lue. Réessayez ou reconnectez-vous.",
+  phone: {
+    title: "Connexion ou inscription",
+    about: "Seuls les groupes demandent un compte. Les autres ne voient jamais votre numéro.",
+    label: "Téléphone",
+    hint: "Commencez par + et l'indicatif.",
+    send: "Envoyer le code",
+    failed: "Envoi du code impossible",
+  },
+  recover: {
+    title: "Récupérer votre compte",
+    about: "Nouveau téléphone ? Saisissez le même numéro ci-dessus. Vous retrouvez votre nom et votre groupe.",
+  },
+  code: {
+    title: "Saisissez votre code",
+    about: "Nous avons envoyé un SMS au {{phone}}.",
+    label: "Code SMS",
+    invalid: "Saisissez les {{length}} chiffres du SMS.",
+    resend: "Renvoyer un code",
+    resendIn: "Renvoyer un code dans {{seconds}} s",
+    changeNumber: "Changer de numéro",
+    failed: "Connexion impossible",
+  },
+  signIn: "Se connecter",
+  signedIn: "Session ouverte",
+  name: {
+    ask: "Comment le groupe doit-il vous appeler ?",
+    title: "Votre nom",
+    about: "Votre groupe le voit dans la liste et sur la carte.",
+    label: "Nom affiché",
+    invalid: "Saisissez un nom de 1 à {{most}} caractères, sur une ligne.",
+    later: "Plus tard",
+  },
+  signOut: {
+    action: "Se déconnecter",
+    title: "Se déconnecter ?",
+    body: "Ce téléphone cesse de partager votre position et de lire les messages du groupe. Votre bibliothèque est conservée.",
+  },
+};

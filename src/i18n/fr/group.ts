@@ -1,1 +1,62 @@
-export const group = {};
+export const group = {
+  title: "Groupe",
+  prompt: {
+    title: "Connectez-vous pour rouler ensemble",
+    body: "Voyez vos amis sur la carte et parlez-leur en roulant. Un numéro de téléphone suffit.",
+  },
+  join: {
+    title: "Rejoindre un groupe",
+    label: "Code du groupe",
+    invalid: "Saisissez les {{length}} lettres et chiffres du code.",
+    action: "Rejoindre",
+    failed: "Impossible de rejoindre le groupe",
+  },
+  create: {
+    title: "Créer le vôtre",
+    label: "Nom du groupe",
+    action: "Créer le groupe",
+    failed: "Impossible de créer le groupe",
+  },
+  invite: {
+    action: "Partager le code",
+    message: "Rejoignez « {{name}} » dans Off Road GPS avec le code {{code}}",
+    copied: "Code copié",
+  },
+  members: {
+    title: "Membres",
+    waiting: "La liste s'affiche dès que le serveur répond.",
+    alone: "Personne d'autre pour l'instant. Partagez le code pour inviter.",
+    you: "Vous",
+    owner: "Propriétaire",
+    stale: "Pas à jour",
+    hidden: "Ne partage pas",
+    noPosition: "Pas encore de position",
+    seenNow: "Vu à l'instant",
+    seenMinutes: "Vu il y a {{minutes}} min",
+    seenHours: "Vu il y a {{hours}} h",
+  },
+  remove: {
+    named: "Retirer {{name}}",
+    title: "Retirer {{name}} ?",
+    body: "Son accès est coupé aussitôt et le groupe reçoit un nouveau code.",
+    action: "Retirer",
+    failed: "Impossible de retirer ce membre",
+  },
+  leave: {
+    action: "Quitter le groupe",
+    title: "Quitter « {{name}} » ?",
+    body: "Vous ne partagez plus votre position, et il vous faudra le code pour revenir.",
+    bodyOwner: "Le membre le plus ancien devient propriétaire. S'il ne reste personne, le groupe est fermé.",
+  },
+  close: {
+    action: "Fermer le groupe",
+    title: "Fermer « {{name}} » ?",
+    body: "Il prend fin pour tous. Ses positions et messages vocaux sont supprimés.",
+    failed: "Impossible de fermer le groupe",
+  },
+  lost: {
+    removed: "Le propriétaire a mis fin à votre accès à « {{name}} ».",
+    closed: "Le propriétaire a fermé « {{name}} ».",
+    unknown: "Vous n'êtes plus dans « {{name}} ».",
+  },
+};

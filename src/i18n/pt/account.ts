@@ -1,1 +1,45 @@
-export const account = {};
+export const account = {
+  title: "Conta",
+  noServer: {
+    title: "Os grupos precisam de um servidor",
+    body: "Esta cópia do app não tem servidor, então não há contas nem grupos. Seguir, gravar e os alertas funcionam sem ele.",
+  },
+  unreadable: "Não foi possível ler sua sessão salva. Tente de novo ou entre outra vez.",
+  phone: {
+    title: "Entre ou cadastre-se",
+    about: "Só os grupos precisam de conta. Os outros nunca veem seu número.",
+    label: "Telefone",
+    hint: "Comece com + e o código do país.",
+    send: "Enviar código",
+    failed: "Não foi possível enviar o código",
+  },
+  recover: {
+    title: "Recupere sua conta",
+    about: "Celular novo? Digite acima o mesmo número. Seu nome e seu grupo voltam.",
+  },
+  code: {
+    title: "Digite seu código",
+    about: "Enviamos um SMS para {{phone}}.",
+    label: "Código SMS",
+    invalid: "Digite os {{length}} dígitos do SMS.",
+    resend: "Enviar outro código",
+    resendIn: "Enviar outro código em {{seconds}} s",
+    changeNumber: "Trocar o número",
+    failed: "Não foi possível entrar",
+  },
+  signIn: "Entrar",
+  signedIn: "Sessão iniciada",
+  name: {
+    ask: "Como seu grupo deve chamar você?",
+    title: "Seu nome",
+    about: "Seu grupo o vê na lista e no mapa.",
+    label: "Nome de exibição",
+    invalid: "Digite um nome de 1 a {{most}} caracteres, em uma linha.",
+    later: "Agora não",
+  },
+  signOut: {
+    action: "Sair da conta",
+    title: "Sair da conta?",
+    body: "Este celular para de compartilhar sua posição e de tocar a voz do grupo. Sua biblioteca fica.",
+  },
+};

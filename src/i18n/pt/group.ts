@@ -1,1 +1,62 @@
-export const group = {};
+export const group = {
+  title: "Grupo",
+  prompt: {
+    title: "Entre para andar em grupo",
+    body: "Veja seus amigos no mapa e fale com eles no caminho. Basta um número de telefone.",
+  },
+  join: {
+    title: "Entre em um grupo",
+    label: "Código do grupo",
+    invalid: "Digite as {{length}} letras e números do código.",
+    action: "Entrar no grupo",
+    failed: "Não foi possível entrar no grupo",
+  },
+  create: {
+    title: "Crie o seu",
+    label: "Nome do grupo",
+    action: "Criar grupo",
+    failed: "Não foi possível criar o grupo",
+  },
+  invite: {
+    action: "Compartilhar o código",
+    message: "Entre em “{{name}}” no Off Road GPS com o código {{code}}",
+    copied: "Código copiado",
+  },
+  members: {
+    title: "Membros",
+    waiting: "A lista aparece ao conectar com o servidor.",
+    alone: "Ninguém mais ainda. Compartilhe o código para convidar.",
+    you: "Você",
+    owner: "Dono",
+    stale: "Desatualizado",
+    hidden: "Não compartilha",
+    noPosition: "Ainda sem posição",
+    seenNow: "Visto agora",
+    seenMinutes: "Visto há {{minutes}} min",
+    seenHours: "Visto há {{hours}} h",
+  },
+  remove: {
+    named: "Remover {{name}}",
+    title: "Remover {{name}}?",
+    body: "O acesso é cortado na hora e o grupo ganha um novo código.",
+    action: "Remover",
+    failed: "Não foi possível remover o membro",
+  },
+  leave: {
+    action: "Sair do grupo",
+    title: "Sair de “{{name}}”?",
+    body: "Você para de compartilhar sua posição e precisará do código para voltar.",
+    bodyOwner: "O membro mais antigo vira o dono. Se não sobrar ninguém, o grupo é encerrado.",
+  },
+  close: {
+    action: "Encerrar o grupo",
+    title: "Encerrar “{{name}}”?",
+    body: "Ele acaba para todos. As posições e mensagens de voz são apagadas.",
+    failed: "Não foi possível encerrar o grupo",
+  },
+  lost: {
+    removed: "O dono removeu você de “{{name}}”.",
+    closed: "O dono encerrou “{{name}}”.",
+    unknown: "Você não está mais em “{{name}}”.",
+  },
+};

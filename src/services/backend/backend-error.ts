@@ -31,7 +31,8 @@ export function throwBackendError(error: unknown): never {
   if (!isAxiosError(error)) throw error;
   if (!error.response) throw new BackendError("unreachable");
   const { data, status } = error.response;
-  throw new BackendError(refusalSchema.safeParse(data).data?.error ?? "serverFault", status);
+  const unnamed = status === 401 ? "signedOut" : "serverFault";
+  throw new BackendError(refusalSchema.safeParse(data).data?.error ?? unnamed, status);
 }
 
 /** A campsite's Wi-Fi answers every call with its sign-in page, so no reply is taken on trust. */
@@ -39,4 +40,9 @@ export function readReply<Reply>(schema: z.ZodType<Reply>, { data }: { data: unk
   const reply = schema.safeParse(data);
   if (!reply.success) throw new BackendError("badReply");
   return reply.data;
+}
+
+/** For a call that is answered with no body, so that a sign-in page does not pass for success. */
+export function readEmptyReply(reply: { data: unknown }): void {
+  readReply(z.union([z.literal(""), z.object({})]).nullish(), reply);
 }

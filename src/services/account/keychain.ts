@@ -1,0 +1,14 @@
+import { AFTER_FIRST_UNLOCK, getItemAsync, setItemAsync } from "expo-secure-store";
+
+export interface Keychain {
+  getItem(key: string): Promise<string | null>;
+  setItem(key: string, text: string): Promise<void>;
+}
+
+// By default iOS hides an item while the phone is locked, and an item keeps the class of its first write.
+const READABLE_LOCKED = { keychainAccessible: AFTER_FIRST_UNLOCK };
+
+export const keychain: Keychain = {
+  getItem: (key) => getItemAsync(key, READABLE_LOCKED),
+  setItem: (key, text) => setItemAsync(key, text, READABLE_LOCKED),
+};
