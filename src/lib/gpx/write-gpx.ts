@@ -1,6 +1,7 @@
 import { utf8fromStringLoose } from "@exodus/bytes/utf8.js";
 import XmlBuilder from "fast-xml-builder";
 
+import { joinBytes } from "@/lib/bytes/join-bytes";
 import { segmentRanges } from "@/lib/geo/polyline";
 import type { LibraryContent, NewLine, NewWaypoint } from "@/lib/library/content";
 import type { Polyline } from "@/types/geo";
@@ -8,8 +9,6 @@ import type { WaypointCategory } from "@/types/library";
 
 import { MAX_BYTES } from "./limits";
 import { OWN_CREATOR, OWN_NAMESPACE, writeLiteral } from "./own-format";
-
-type Pause = () => Promise<void>;
 
 /** Decimal places. Null keeps every digit. */
 interface Precision {
@@ -20,16 +19,21 @@ interface Precision {
 const EXACT: Precision = { degrees: null, metres: null };
 /** About 10 cm, at which 200,000 points with altitudes and times fit the import's limit anywhere on Earth. */
 const COMPACT: Precision = { degrees: 6, metres: 1 };
-const ELEMENTS_PER_PAUSE = 200;
+const ELEMENTS_PER_PIECE = 200;
+/** One point in so many is written to foresee the size, which is then trusted to within the margin. */
+const SAMPLE_STEP = 101;
+const SAMPLE_MARGIN = 1.02;
+/** Holds the place of an element's content. No label has it, as XML can't. */
+const CONTENT_MARK = "\0";
 
 const ROOT = {
-  $version: "1.1",
-  $creator: OWN_CREATOR,
-  $xmlns: "http://www.topografix.com/GPX/1/1",
-  "$xmlns:gpxx": "http://www.garmin.com/xmlschemas/GpxExtensions/v3",
-  "$xmlns:offroad": OWN_NAMESPACE,
-  "$xmlns:xsi": "http://www.w3.org/2001/XMLSchema-instance",
-  "$xsi:schemaLocation": "http://www.topografix.com/GPX/1/1 http://www.topografix.com/GPX/1/1/gpx.xsd",
+  version: "1.1",
+  creator: OWN_CREATOR,
+  xmlns: "http://www.topografix.com/GPX/1/1",
+  "xmlns:gpxx": "http://www.garmin.com/xmlschemas/GpxExtensions/v3",
+  "xmlns:offroad": OWN_NAMESPACE,
+  "xmlns:xsi": "http://www.w3.org/2001/XMLSchema-instance",
+  "xsi:schemaLocation": "http://www.topografix.com/GPX/1/1 http://www.topografix.com/GPX/1/1/gpx.xsd",
 };
 
 const GARMIN_SYMBOLS: Partial<Record<WaypointCategory, string>> = {
@@ -39,10 +43,13 @@ const GARMIN_SYMBOLS: Partial<Record<WaypointCategory, string>> = {
   camp: "Campground",
 };
 
-// It escapes nothing, so that "#text" can carry XML that was built a batch at a time. Text goes through `label`.
+// It escapes nothing: text goes through `label`.
 const OPTIONS = {
   ignoreAttributes: false,
-  attributeNamePrefix: "$",
+  attributeNamePrefix: "",
+  attributesGroupName: "$",
+  // A point holds only numbers and a time, so the builder's checks of its content are spared, which halves its work.
+  stopNodes: ["trkpt", "rtept"],
   suppressBooleanAttributes: false,
   suppressEmptyNode: true,
   processEntities: false,
@@ -66,8 +73,7 @@ const longitude = (lon: number): string => decimal(lon === 180 ? -180 : lon);
 
 function pointElement({ lat, lon, altM, timeMs }: Polyline, i: number, { degrees, metres }: Precision): object {
   return {
-    $lat: decimal(rounded(lat[i], degrees)),
-    $lon: longitude(rounded(lon[i], degrees)),
+    $: { lat: decimal(rounded(lat[i], degrees)), lon: longitude(rounded(lon[i], degrees)) },
     ele: Number.isNaN(altM[i]) ? undefined : decimal(rounded(altM[i], metres)),
     time: Number.isNaN(timeMs[i]) ? undefined : new Date(timeMs[i]).toISOString().replace(".000", ""),
   };
@@ -75,59 +81,72 @@ function pointElement({ lat, lon, altM, timeMs }: Polyline, i: number, { degrees
 
 function waypointElement(waypoint: NewWaypoint): object {
   return {
-    $lat: decimal(waypoint.lat),
-    $lon: longitude(waypoint.lon),
+    $: { lat: decimal(waypoint.lat), lon: longitude(waypoint.lon) },
     name: label(waypoint.name),
     desc: label(waypoint.description),
     sym: GARMIN_SYMBOLS[waypoint.category],
     type: waypoint.category,
     extensions: {
       "gpxx:WaypointExtension": { "gpxx:Proximity": waypoint.alertRadiusM },
-      "offroad:alert": { $on: waypoint.alertOn, $speedLimitKmh: waypoint.speedLimitKmh ?? undefined },
+      "offroad:alert": { $: { on: waypoint.alertOn, speedLimitKmh: waypoint.speedLimitKmh } },
     },
   };
 }
 
-async function inBatches(tag: string, count: number, element: (i: number) => object, pause: Pause): Promise<string> {
-  const batches: string[] = [];
-  for (let from = 0; from < count; from += ELEMENTS_PER_PAUSE) {
-    const length = Math.min(ELEMENTS_PER_PAUSE, count - from);
-    batches.push(builder.build({ [tag]: Array.from({ length }, (_, i) => element(from + i)) }));
+/** XML in short pieces, each made when it is asked for. */
+type Pieces = Generator<string>;
+
+function* repeated(tag: string, count: number, element: (i: number) => object): Pieces {
+  for (let from = 0; from < count; from += ELEMENTS_PER_PIECE) {
+    const length = Math.min(ELEMENTS_PER_PIECE, count - from);
+    yield builder.build({ [tag]: Array.from({ length }, (_, i) => element(from + i)) });
+  }
+}
+
+function* within(tag: string, fields: object, content: Pieces[]): Pieces {
+  const [opening, closing] = builder.build({ [tag]: { ...fields, "#text": CONTENT_MARK } }).split(CONTENT_MARK);
+  yield opening;
+  for (const pieces of content) yield* pieces;
+  yield closing;
+}
+
+function linePieces({ kind, name, notes, line }: NewLine, precision: Precision): Pieces {
+  const labels = { name: label(name), desc: label(notes) };
+  const points = (tag: string, start: number, end: number): Pieces =>
+    repeated(tag, end - start, (i) => pointElement(line, start + i, precision));
+  if (kind === "route") return within("rte", labels, [points("rtept", 0, line.lat.length)]);
+  const segments = segmentRanges(line).map(([start, end]) => within("trkseg", {}, [points("trkpt", start, end)]));
+  return within("trk", labels, segments);
+}
+
+function* filePieces({ lines, waypoints }: LibraryContent, precision: Precision): Pieces {
+  // The schema's order is waypoints, routes, tracks.
+  const ordered = ["route", "track"].flatMap((kind) => lines.filter((line) => line.kind === kind));
+  yield builder.build({ "?xml": { $: { version: "1.0", encoding: "UTF-8" } } });
+  yield* within("gpx", { $: ROOT }, [
+    repeated("wpt", waypoints.length, (i) => waypointElement(waypoints[i])),
+    ...ordered.map((line) => linePieces(line, precision)),
+  ]);
+}
+
+async function encode(pieces: Pieces, pause: () => Promise<void>): Promise<Uint8Array> {
+  const parts: Uint8Array[] = [];
+  for (const piece of pieces) {
+    parts.push(utf8fromStringLoose(piece));
     await pause();
   }
-  return batches.join("");
+  return joinBytes(parts);
 }
 
-async function writeLine({ kind, name, notes, line }: NewLine, precision: Precision, pause: Pause): Promise<string> {
-  const labels = { name: label(name), desc: label(notes) };
-  const points = (tag: string, start: number, end: number): Promise<string> =>
-    inBatches(tag, end - start, (i) => pointElement(line, start + i, precision), pause);
-  if (kind === "route")
-    return builder.build({ rte: { ...labels, "#text": await points("rtept", 0, line.lat.length) } });
-
-  const segments: string[] = [];
-  for (const [start, end] of segmentRanges(line)) {
-    segments.push(builder.build({ trkseg: await points("trkpt", start, end) }));
-  }
-  return builder.build({ trk: { ...labels, "#text": segments.join("") } });
+function foreseenBytes({ line }: NewLine): number {
+  const length = Math.ceil(line.lat.length / SAMPLE_STEP);
+  const sample = [...repeated("trkpt", length, (i) => pointElement(line, i * SAMPLE_STEP, EXACT))];
+  return (sample.join("").length * line.lat.length) / length;
 }
 
-async function writeAt({ lines, waypoints }: LibraryContent, precision: Precision, pause: Pause): Promise<Uint8Array> {
-  const parts = [await inBatches("wpt", waypoints.length, (i) => waypointElement(waypoints[i]), pause)];
-  // The schema's order is waypoints, routes, tracks.
-  for (const kind of ["route", "track"]) {
-    for (const line of lines) if (line.kind === kind) parts.push(await writeLine(line, precision, pause));
-  }
-  const xml = builder.build({
-    "?xml": { $version: "1.0", $encoding: "UTF-8" },
-    gpx: { ...ROOT, "#text": parts.join("") },
-  });
-  await pause();
-  return utf8fromStringLoose(xml);
-}
-
-/** Strict GPX 1.1, with every digit unless that makes it too large to import. `pause` is awaited between batches. */
-export async function writeGpx(content: LibraryContent, pause: Pause = async () => {}): Promise<Uint8Array> {
-  const exact = await writeAt(content, EXACT, pause);
-  return exact.length <= MAX_BYTES ? exact : writeAt(content, COMPACT, pause);
+/** Strict GPX 1.1, with every digit unless that makes it too large to import. `pause` is awaited between pieces. */
+export async function writeGpx(content: LibraryContent, pause = async (): Promise<void> => {}): Promise<Uint8Array> {
+  const mayFit = content.lines.reduce((sum, line) => sum + foreseenBytes(line), 0) <= SAMPLE_MARGIN * MAX_BYTES;
+  const exact = mayFit ? await encode(filePieces(content, EXACT), pause) : null;
+  return exact && exact.length <= MAX_BYTES ? exact : encode(filePieces(content, COMPACT), pause);
 }
