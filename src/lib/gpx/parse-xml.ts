@@ -23,12 +23,12 @@ const OPTIONS: X2jOptions = {
 /** These may hold HTML that is not well-formed XML, so the parser leaves their content as written. */
 const LABELS = ["..name", "..desc", "..cmt"];
 const fullParser = new XMLParser({ ...OPTIONS, stopNodes: LABELS });
-/** Also stops at track points, which nearly halves the work when they hold only plain values. */
-const shallowParser = new XMLParser({ ...OPTIONS, stopNodes: [...LABELS, "..trkpt"] });
+/** Also stops at points, which nearly halves the work when they hold only plain values. */
+const shallowParser = new XMLParser({ ...OPTIONS, stopNodes: [...LABELS, "..trkpt", "..rtept"] });
 
 const BARE_LESS_THAN = /<(?![A-Za-z\u00c0-\uffff_/!?])/g;
 const PLAIN_POINT = /^\s*(?:<ele>([^<]*)<\/ele>\s*)?(?:<time>([^<]*)<\/time>\s*)?$/;
-const RICH_POINT = /<(?:extensions|speed|course|hdop|sat)>/;
+const POINT_WITH_CONTENT = /<(trkpt|rtept)\s[^<>]*[^</>]>/;
 
 function parseFully(xml: string): ParsedNode[] {
   try {
@@ -40,9 +40,18 @@ function parseFully(xml: string): ParsedNode[] {
   }
 }
 
-/** Elements may be left open at the end. Pass the content of each `trkpt` through `trackPointContent`. */
+/** A file's points are nearly always alike, so a batch's first speaks for the rest. */
+function hasRichPoints(xml: string): boolean {
+  const first = POINT_WITH_CONTENT.exec(xml);
+  if (!first) return false;
+  const contentAt = first.index + first[0].length;
+  const endAt = xml.indexOf(`</${first[1]}>`, contentAt);
+  return endAt < 0 || !PLAIN_POINT.test(xml.slice(contentAt, endAt));
+}
+
+/** Elements may be left open at the end. Read each one's content through `contentOf`. */
 export function parseXml(xml: string): ParsedNode[] {
-  if (RICH_POINT.test(xml)) return parseFully(xml);
+  if (hasRichPoints(xml)) return parseFully(xml);
   try {
     return shallowParser.parse(xml);
   } catch {
@@ -50,11 +59,17 @@ export function parseXml(xml: string): ParsedNode[] {
   }
 }
 
-/** Parses a track point's content if `parseXml` left it as written. */
-export function trackPointContent(content: ParsedNode[]): ParsedNode[] {
-  const written = content.length === 1 ? (content[0][TEXT] as string | undefined) : undefined;
+/** An element's content, which for a point `parseXml` may have left as written. */
+export function contentOf(node: ParsedNode, tag: string): ParsedNode[] {
+  const content = node[tag] as ParsedNode[];
+  if (content.length !== 1 || (tag !== "trkpt" && tag !== "rtept")) return content;
+  const written = content[0][TEXT] as string | undefined;
   if (written === undefined) return content;
+  if (written === "") return [];
   const plain = PLAIN_POINT.exec(written);
   if (!plain) return parseFully(written);
-  return [{ ele: [{ [TEXT]: plain[1] ?? "" }] }, { time: [{ [TEXT]: plain[2]?.trim() ?? "" }] }];
+  // The keys are spelled out because a computed key is slow without a JIT.
+  const values: ParsedNode[] = plain[1] ? [{ ele: [{ "#text": plain[1] }] }] : [];
+  if (plain[2]) values.push({ time: [{ "#text": plain[2].trim() }] });
+  return values;
 }

@@ -1,4 +1,4 @@
-const ISO_IN_UTC = /^\d{4}-\d\d-\d\dT\d\d:\d\d:\d\d(?:\.\d{3})?Z$/;
+const ISO_WITH_ZONE = /^\d{4}-\d\d-\d\dT\d\d:\d\d:\d\d(?:\.\d{3})?(?:Z|[+-]\d\d:\d\d)$/;
 const EPOCH = /^\d{10}(?:\.\d+)?$|^\d{13}$/;
 const LONGEST_TIME = 64;
 const CLOCK =
@@ -25,8 +25,8 @@ function startOfDay(written: string): number {
 
 /** Epoch milliseconds, or NaN. A time with no zone is UTC, as GPX has it, and never the phone's own. */
 export function readTime(written: string): number {
-  if (ISO_IN_UTC.test(written)) return Date.parse(written);
-  if (written.length > LONGEST_TIME) return NaN;
+  if (ISO_WITH_ZONE.test(written)) return Date.parse(written);
+  if (written === "" || written.length > LONGEST_TIME) return NaN;
   if (EPOCH.test(written)) return Number(written) * (Number(written) < 1e10 ? 1000 : 1);
 
   const clock = CLOCK.exec(written);

@@ -1,4 +1,4 @@
-import { ATTRIBUTES, type ParsedNode, parseXml, TEXT, trackPointContent } from "./parse-xml";
+import { ATTRIBUTES, contentOf, type ParsedNode, parseXml, TEXT } from "./parse-xml";
 
 export interface XmlElement {
   /** Without its prefix, in lower case. */
@@ -61,10 +61,7 @@ export class XmlBatchReader {
       } else {
         const childTag = tagOf(node);
         const childAttributes = (node[ATTRIBUTES] as Attributes | undefined) ?? NO_ATTRIBUTES;
-        const inner = node[childTag] as ParsedNode[];
-        children.push(
-          this.element(childTag, childTag === "trkpt" ? trackPointContent(inner) : inner, childAttributes, ownDefault),
-        );
+        children.push(this.element(childTag, contentOf(node, childTag), childAttributes, ownDefault));
       }
     }
     return { name, namespace, attributes, text, children, resumed: false };
