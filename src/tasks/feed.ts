@@ -4,17 +4,33 @@ import { announcer } from "@/services/audio/announcer";
 import { isOnScreen } from "@/services/app-visibility";
 import { readLocationAccess } from "@/services/location/access";
 import { locationSource } from "@/services/location/source";
-import type { FeedMode } from "@/services/location/types";
+import type { FeedMode, FeedNotice } from "@/services/location/types";
+import { useLiveStore } from "@/store/live-store";
 import { type RideSnapshot, useRideStore } from "@/store/ride-store";
 
 import type { RideSession } from "./ride-session";
 
 const TICK_MS = 1000;
 
+/** Android's lasting notification, for each reason to run with the phone locked. */
+const NOTICES = {
+  ride: { title: "speech.notification.title", body: "speech.notification.body" },
+  sharing: { title: "live.notification.title", body: "live.notification.body" },
+  rideAndSharing: { title: "speech.notification.title", body: "live.notification.withRide" },
+} as const;
+
+type Need = keyof typeof NOTICES | "screen" | "off";
+
+function feedFor(need: Need): { mode: FeedMode; notice: FeedNotice } {
+  const unlocked = need === "screen" || need === "off";
+  const { title, body } = NOTICES[unlocked ? "ride" : need];
+  return { mode: unlocked ? need : "background", notice: { title: translator.t(title), body: translator.t(body) } };
+}
+
 /** Keeps location running for as long as something needs it, and no longer. */
 export class Feed {
   mapWatched = false;
-  private wanted: FeedMode | null = null;
+  private wanted: Need | null = null;
   private switching: Promise<void> = Promise.resolve();
   private ticker: ReturnType<typeof setInterval> | undefined;
 
@@ -32,14 +48,16 @@ export class Feed {
     return this.switching;
   }
 
-  private needed(): FeedMode {
-    if (isRiding(this.session.state)) return "background";
+  private needed(): Need {
+    const { sharing } = useLiveStore.getState();
+    if (isRiding(this.session.state)) return sharing ? "rideAndSharing" : "ride";
+    if (sharing) return "sharing";
     return isOnScreen() && (this.mapWatched || this.session.world.armed.byId.size > 0) ? "screen" : "off";
   }
 
-  private async switchTo(mode: FeedMode): Promise<void> {
+  private async switchTo(need: Need): Promise<void> {
     const wasOff = this.ticker === undefined;
-    const feed = await this.start(mode);
+    const feed = await this.start(need);
     useRideStore.setState({ feed });
 
     if (feed === "off") {
@@ -55,8 +73,8 @@ export class Feed {
     }
   }
 
-  private async start(mode: FeedMode): Promise<RideSnapshot["feed"]> {
-    const notice = { title: translator.t("speech.notification.title"), body: translator.t("speech.notification.body") };
+  private async start(need: Need): Promise<RideSnapshot["feed"]> {
+    const { mode, notice } = feedFor(need);
     try {
       const { level } = await readLocationAccess();
       const allowed = level === "always" || level === "whileUsing";

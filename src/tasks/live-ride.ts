@@ -7,6 +7,7 @@ import { announcer } from "@/services/audio/announcer";
 import { notifier } from "@/services/notifier";
 import { appDisk } from "@/services/storage/app-disk";
 import { loadLine, loadWaypoints, useLibraryStore } from "@/store/library-store";
+import { loadLiveChoices, useLiveStore } from "@/store/live-store";
 import { useRideStore } from "@/store/ride-store";
 import { loadSettings, useSettingsStore } from "@/store/settings-store";
 
@@ -37,6 +38,9 @@ class LiveRide {
     useLibraryStore.subscribe(({ waypoints }) => {
       if (waypoints !== this.session.waypoints) void this.session.setWaypoints(waypoints);
     });
+    useLiveStore.subscribe(({ sharing }, before) => {
+      if (sharing !== before.sharing) void this.feed.keepUp();
+    });
     onVisibilityChange(() => this.followVisibility());
 
     // The screen has yet to load the trails, so a problem by now is with the waypoints.
@@ -66,7 +70,10 @@ class LiveRide {
   }
 
   private announce(events: RideEvent[]): void {
-    const cues = cuesFor(events, { state: () => this.session.state, now: Date.now }, useSettingsStore.getState());
+    // Sharing keeps the fixes coming, and so the alerts.
+    const goesOn = useLiveStore.getState().sharing && useRideStore.getState().feed === "background";
+    const news = goesOn ? events.filter(({ type }) => type !== "alertsEnded") : events;
+    const cues = cuesFor(news, { state: () => this.session.state, now: Date.now }, useSettingsStore.getState());
     if (cues.length > 0) announcer.announce(cues);
   }
 
@@ -97,6 +104,8 @@ async function load(): Promise<LiveRide> {
       () => false,
     ),
     loadWaypoints(),
+    // Without it the feed would stop a task that sharing needs, and Android can't start one again while locked.
+    loadLiveChoices(),
   ]);
   if (!settingsRead) notifier.notify(translator.t("speech.problem.settings"));
   for (const part of new Set(restored.unreadable)) notifier.notify(translator.t(`speech.problem.${part}`));

@@ -1,12 +1,16 @@
 import { announcer } from "@/services/audio/announcer";
 import { locationSource } from "@/services/location/source";
 
+import { followGroup, tellGroup } from "./group-link";
 import { liveRide } from "./live-ride";
 
-// Android counts this task's time against a quota, so it waits for the write of the fix and never for a sound.
+// Android counts this task's time against a quota, so it waits for the write of the fix and never for a sound or the network.
 locationSource.onDelivery(async (fixes) => {
   const { session } = await liveRide();
   const stored = session.deliver(fixes, Date.now());
   announcer.tick(Date.now());
+  void tellGroup();
   await stored;
 });
+
+void followGroup();

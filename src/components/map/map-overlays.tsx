@@ -1,6 +1,7 @@
 import { router } from "expo-router";
 import { memo, type ReactElement, useMemo } from "react";
 
+import { MemberMarkers } from "@/components/live/member-markers";
 import { useFollowedData, useTrailsData } from "@/hooks/use-map-data";
 import { useRiderPose } from "@/hooks/use-rider-pose";
 import { cutFollowed, pieceAt, writeRestOfPiece } from "@/lib/map/followed-shapes";
@@ -106,6 +107,7 @@ export const MapOverlays = memo(function MapOverlays({ colours }: { colours: Map
       <Stations layers={layers} />
       <Plan layers={layers} />
       <Rider layers={layers} />
+      <MemberMarkers />
     </>
   );
 });

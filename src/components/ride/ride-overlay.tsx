@@ -3,6 +3,8 @@ import { useTranslation } from "react-i18next";
 import { type LayoutRectangle, ScrollView, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
+import { MapTalkButton } from "@/components/live/talk-button";
+import { TalkerChip } from "@/components/live/talker-chip";
 import { MapCredits } from "@/components/map/map-credits";
 import { OfflineBanner } from "@/components/navigation/offline-banner";
 import { DrawerButton } from "@/components/navigation/side-drawer";
@@ -109,10 +111,12 @@ export function RideOverlay(): ReactElement {
             {!previewing && ridingUnrecorded && (
               <RoundButton look="map" active icon="radio-button-on" label={t("ride.record.start")} onPress={record} />
             )}
+            <MapTalkButton />
             <View pointerEvents="none" className="flex-1" />
             {!previewing && <VoiceButton />}
             {!previewing && <MarkHereButton />}
             <CameraButton />
+            <TalkerChip />
           </View>
         )}
       </View>

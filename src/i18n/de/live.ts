@@ -1,1 +1,39 @@
-export const live = {};
+export const live = {
+  sharing: {
+    label: "Meine Position teilen",
+    on: "Deine Gruppe sieht, wo du bist, auch bei gesperrtem Telefon.",
+    onInBrowser: "Deine Gruppe sieht, wo du bist, solange diese Seite sichtbar ist.",
+    off: "Deine Gruppe sieht nicht, wo du bist.",
+    noLink: "Keine Verbindung. Deine Gruppe sieht nur deine letzte Position.",
+    noFix: "Deine Position ist unbekannt. Prüfe, ob der Standort eingeschaltet ist.",
+    why: "Zum Teilen wird deine Position gebraucht. Sie geht alle 5 Sekunden an deine Gruppe, bis du das Teilen ausschaltest.",
+    notStored: "Nicht gespeichert. Prüfe das Teilen nach dem Neustart der App.",
+  },
+  talk: {
+    title: "Sprachkanal",
+    hold: "Zum Sprechen halten",
+    short: "Funk",
+    release: "Zum Senden loslassen",
+    finish: "Nachricht senden",
+    hint: "Zum Starten doppeltippen, zum Senden noch einmal.",
+    sending: "Wird gesendet…",
+    quiet: "Nachrichten spielen von selbst. Deine dürfen {{seconds}} Sekunden dauern.",
+    talking: "{{name}} spricht",
+    someone: "Jemand",
+    tooShort: "Halte die Taste, während du sprichst",
+    notSent: "Deine Nachricht wurde nicht gesendet",
+    notPlayed: "Eine Nachricht von {{name}} ließ sich nicht abspielen",
+    mute: "Gruppe stummschalten",
+    muteHint: "Nachrichten, die währenddessen kommen, werden nicht abgespielt. Warnungen bleiben hörbar.",
+    muted: "Stumm",
+  },
+  marker: {
+    minutesAgo: "vor {{age}} Min.",
+    hoursAgo: "vor {{age}} Std.",
+  },
+  notification: {
+    title: "Position wird geteilt",
+    body: "Deine Gruppe sieht auch bei gesperrtem Telefon, wo du bist.",
+    withRide: "Warnungen bleiben aktiv, und deine Gruppe sieht, wo du bist.",
+  },
+};

@@ -1,1 +1,39 @@
-export const live = {} as const;
+export const live = {
+  sharing: {
+    label: "Share my position",
+    on: "Your group sees where you are, also while the phone is locked.",
+    onInBrowser: "Your group sees where you are while this page is in view.",
+    off: "Your group can't see where you are.",
+    noLink: "Not connected. Your group sees only your last position.",
+    noFix: "Your position is not known. Check that location is on.",
+    why: "Sharing needs your position. It goes to your group every 5 seconds, until you turn sharing off.",
+    notStored: "Couldn't save. Check sharing after the app restarts.",
+  },
+  talk: {
+    title: "Voice channel",
+    hold: "Hold to talk",
+    short: "Talk",
+    release: "Let go to send",
+    finish: "Send the message",
+    hint: "Double tap to start, and again to send.",
+    sending: "Sending…",
+    quiet: "Messages play by themselves. Yours can last {{seconds}} seconds.",
+    talking: "{{name}} is talking",
+    someone: "A rider",
+    tooShort: "Hold the button while you talk",
+    notSent: "Your message was not sent",
+    notPlayed: "Couldn't play a message from {{name}}",
+    mute: "Mute the group",
+    muteHint: "Messages that arrive while muted are not played. Hazard alerts still sound.",
+    muted: "Muted",
+  },
+  marker: {
+    minutesAgo: "{{age}} min ago",
+    hoursAgo: "{{age}} h ago",
+  },
+  notification: {
+    title: "Sharing your position",
+    body: "Your group sees where you are while the phone is locked.",
+    withRide: "Hazard alerts stay on, and your group sees where you are.",
+  },
+} as const;

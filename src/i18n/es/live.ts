@@ -1,1 +1,39 @@
-export const live = {};
+export const live = {
+  sharing: {
+    label: "Compartir mi posición",
+    on: "Tu grupo ve dónde estás, también con el teléfono bloqueado.",
+    onInBrowser: "Tu grupo ve dónde estás mientras esta página esté a la vista.",
+    off: "Tu grupo no ve dónde estás.",
+    noLink: "Sin conexión. Tu grupo solo ve tu última posición.",
+    noFix: "No se conoce tu posición. Comprueba que la ubicación esté activada.",
+    why: "Para compartir hace falta tu posición. Se envía a tu grupo cada 5 segundos, hasta que dejes de compartirla.",
+    notStored: "No se pudo guardar. Revisa si compartes tu posición al reiniciar la app.",
+  },
+  talk: {
+    title: "Canal de voz",
+    hold: "Mantén pulsado para hablar",
+    short: "Hablar",
+    release: "Suelta para enviar",
+    finish: "Enviar el mensaje",
+    hint: "Toca dos veces para empezar, y otras dos para enviar.",
+    sending: "Enviando…",
+    quiet: "Los mensajes suenan solos. Los tuyos pueden durar {{seconds}} segundos.",
+    talking: "Habla {{name}}",
+    someone: "Alguien",
+    tooShort: "Mantén pulsado el botón mientras hablas",
+    notSent: "Tu mensaje no se envió",
+    notPlayed: "No se pudo reproducir un mensaje de {{name}}",
+    mute: "Silenciar el grupo",
+    muteHint: "Los mensajes que lleguen mientras tanto no sonarán. Los avisos de peligro sí.",
+    muted: "Silencio",
+  },
+  marker: {
+    minutesAgo: "hace {{age}} min",
+    hoursAgo: "hace {{age}} h",
+  },
+  notification: {
+    title: "Compartiendo tu posición",
+    body: "Tu grupo ve dónde estás con el teléfono bloqueado.",
+    withRide: "Los avisos siguen activos y tu grupo ve dónde estás.",
+  },
+};

@@ -1,1 +1,39 @@
-export const live = {};
+export const live = {
+  sharing: {
+    label: "Partager ma position",
+    on: "Votre groupe voit où vous êtes, même téléphone verrouillé.",
+    onInBrowser: "Votre groupe voit où vous êtes tant que cette page est affichée.",
+    off: "Votre groupe ne voit pas où vous êtes.",
+    noLink: "Pas de connexion. Votre groupe ne voit que votre dernière position.",
+    noFix: "Votre position est inconnue. Vérifiez que la localisation est activée.",
+    why: "Le partage a besoin de votre position. Elle est envoyée à votre groupe toutes les 5 secondes, jusqu'à ce que vous l'arrêtiez.",
+    notStored: "Enregistrement impossible. Vérifiez le partage après le redémarrage de l'app.",
+  },
+  talk: {
+    title: "Canal vocal",
+    hold: "Maintenir pour parler",
+    short: "Parler",
+    release: "Relâcher pour envoyer",
+    finish: "Envoyer le message",
+    hint: "Touchez deux fois pour commencer, puis de nouveau pour envoyer.",
+    sending: "Envoi…",
+    quiet: "Les messages sont lus tout seuls. Les vôtres peuvent durer {{seconds}} secondes.",
+    talking: "{{name}} parle",
+    someone: "Quelqu'un",
+    tooShort: "Maintenez le bouton pendant que vous parlez",
+    notSent: "Votre message n'a pas été envoyé",
+    notPlayed: "Impossible de lire un message de {{name}}",
+    mute: "Couper le son du groupe",
+    muteHint: "Les messages reçus entre-temps ne sont pas lus. Les alertes de danger restent actives.",
+    muted: "Muet",
+  },
+  marker: {
+    minutesAgo: "il y a {{age}} min",
+    hoursAgo: "il y a {{age}} h",
+  },
+  notification: {
+    title: "Position partagée",
+    body: "Votre groupe voit où vous êtes, téléphone verrouillé.",
+    withRide: "Les alertes restent actives et votre groupe voit où vous êtes.",
+  },
+};

@@ -1,1 +1,39 @@
-export const live = {};
+export const live = {
+  sharing: {
+    label: "Compartilhar minha posição",
+    on: "Seu grupo vê onde você está, mesmo com o telefone bloqueado.",
+    onInBrowser: "Seu grupo vê onde você está enquanto esta página estiver visível.",
+    off: "Seu grupo não vê onde você está.",
+    noLink: "Sem conexão. Seu grupo vê só a sua última posição.",
+    noFix: "Sua posição é desconhecida. Confira se a localização está ligada.",
+    why: "Para compartilhar, é preciso a sua posição. Ela vai para o seu grupo a cada 5 segundos, até você desligar.",
+    notStored: "Não foi possível salvar. Confira o compartilhamento ao reabrir o app.",
+  },
+  talk: {
+    title: "Canal de voz",
+    hold: "Segure para falar",
+    short: "Falar",
+    release: "Solte para enviar",
+    finish: "Enviar a mensagem",
+    hint: "Toque duas vezes para começar, e de novo para enviar.",
+    sending: "Enviando…",
+    quiet: "As mensagens tocam sozinhas. As suas podem durar {{seconds}} segundos.",
+    talking: "{{name}} está falando",
+    someone: "Alguém",
+    tooShort: "Segure o botão enquanto fala",
+    notSent: "Sua mensagem não foi enviada",
+    notPlayed: "Não foi possível tocar uma mensagem de {{name}}",
+    mute: "Silenciar o grupo",
+    muteHint: "As mensagens que chegarem nesse tempo não tocam. Os alertas de perigo continuam.",
+    muted: "Mudo",
+  },
+  marker: {
+    minutesAgo: "há {{age}} min",
+    hoursAgo: "há {{age}} h",
+  },
+  notification: {
+    title: "Compartilhando sua posição",
+    body: "Seu grupo vê onde você está com o telefone bloqueado.",
+    withRide: "Os alertas seguem ativos e seu grupo vê onde você está.",
+  },
+};

@@ -1,6 +1,6 @@
 import type { Cue } from "@/types/cue";
 
-import { ClipList } from "./clip-list";
+import { type ClipKind, ClipList } from "./clip-list";
 import { CueBacklog } from "./cue-backlog";
 import { Speaker } from "./speaker";
 import type { AudioOutput } from "./types";
@@ -42,14 +42,14 @@ export class AudioQueue {
   }
 
   /** Resolves once the clip has played or been stopped, and rejects when it can't play. Alerts and recording pause it. */
-  playClip(uri: string): Promise<void> {
-    const played = this.clips.add(uri);
+  playClip(uri: string, kind: ClipKind = "note"): Promise<void> {
+    const played = this.clips.add(uri, kind);
     this.wake();
     return played;
   }
 
-  stopClips(): void {
-    this.clips.clear();
+  stopClips(kind: ClipKind = "note"): void {
+    this.clips.clear(kind);
     this.wake();
   }
 

@@ -3,8 +3,12 @@ import type { Waits } from "./waits";
 
 const STALLED_AFTER_MS = 10_000;
 
+/** A waypoint's voice note, or a message from the group. Stopping one kind leaves the other playing. */
+export type ClipKind = "note" | "talk";
+
 interface Clip {
   uri: string;
+  kind: ClipKind;
   /** Loaded at its first turn, and kept while it is paused. */
   sound?: Sound;
   resolve: () => void;
@@ -25,12 +29,14 @@ export class ClipList {
     return this.clips.length === 0;
   }
 
-  add(uri: string): Promise<void> {
-    return new Promise((resolve, reject) => this.clips.push({ uri, resolve, reject }));
+  add(uri: string, kind: ClipKind): Promise<void> {
+    return new Promise((resolve, reject) => this.clips.push({ uri, kind, resolve, reject }));
   }
 
-  clear(): void {
-    for (const clip of this.clips.splice(0)) {
+  clear(kind: ClipKind): void {
+    const cleared = this.clips.filter((clip) => clip.kind === kind);
+    this.clips = this.clips.filter((clip) => clip.kind !== kind);
+    for (const clip of cleared) {
       clip.sound?.close();
       clip.resolve();
     }

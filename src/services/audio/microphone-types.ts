@@ -1,3 +1,5 @@
+export const SPEECH_BITS_PER_SEC = 64_000;
+
 export interface CaptureRequest {
   maxSec: number;
   /** Resolve it to end the clip early. */

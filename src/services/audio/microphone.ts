@@ -8,7 +8,7 @@ import { Platform } from "react-native";
 
 import { onVisibilityChange } from "@/services/app-visibility";
 
-import type { Microphone } from "./microphone-types";
+import { type Microphone, SPEECH_BITS_PER_SEC } from "./microphone-types";
 
 const { android, ios, sampleRate } = RecordingPresets.HIGH_QUALITY;
 // The recorder's constructor takes the platform's own options unnested.
@@ -16,7 +16,7 @@ const SPEECH = {
   extension: ".m4a",
   sampleRate,
   numberOfChannels: 1,
-  bitRate: 64_000,
+  bitRate: SPEECH_BITS_PER_SEC,
   isMeteringEnabled: false,
   ...(Platform.OS === "android" ? android : ios),
 };

@@ -1,4 +1,7 @@
-import type { Microphone } from "./microphone-types";
+import { type Microphone, SPEECH_BITS_PER_SEC } from "./microphone-types";
+
+/** An iPhone plays AAC, and perhaps another codec in MP4, but no WebM. With none of these the browser chooses. */
+const FORMATS = ["audio/mp4;codecs=mp4a.40.2", "audio/mp4"];
 
 const open = (): Promise<MediaStream> => navigator.mediaDevices.getUserMedia({ audio: true });
 
@@ -22,7 +25,8 @@ export const microphone: Microphone = {
     const stream = await open();
     let limit: ReturnType<typeof setTimeout> | undefined;
     try {
-      const recorder = new MediaRecorder(stream);
+      const mimeType = FORMATS.find((format) => MediaRecorder.isTypeSupported(format));
+      const recorder = new MediaRecorder(stream, { mimeType, audioBitsPerSecond: SPEECH_BITS_PER_SEC });
       const recorded = new Promise<Blob>((resolve) => (recorder.ondataavailable = ({ data }) => resolve(data)));
       recorder.start();
       onStart();
