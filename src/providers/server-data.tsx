@@ -2,6 +2,7 @@ import { QueryClient, QueryClientProvider } from "@tanstack/react-query";
 import { type PropsWithChildren, type ReactElement, useEffect, useState } from "react";
 
 import { useNetworkStore } from "@/store/network-store";
+import { keepAccountInStep } from "@/tasks/account-sync";
 
 function newClient(): QueryClient {
   // Off the road a call is more often hopeless than unlucky, so a failure is shown at once and nothing waits.
@@ -14,6 +15,7 @@ function newClient(): QueryClient {
 /** Holds what the server has said, and asks again for what is stale or failed when the connection comes back. */
 export function ServerData({ children }: PropsWithChildren): ReactElement {
   const [client] = useState(newClient);
+  useEffect(() => keepAccountInStep(), []);
   useEffect(
     () =>
       useNetworkStore.subscribe(({ online }, before) => {

@@ -70,16 +70,17 @@ export async function signInWithCode(phone: string, code: string): Promise<void>
   if (profile?.group && !left.includes(profile.group.id)) setGroup(profile.group);
 }
 
-async function takeName({ userId, displayName }: Profile): Promise<void> {
+function takeName({ userId, displayName }: Profile): void {
   const before = currentSession();
   if (before?.userId !== userId || before.displayName === displayName) return;
   const session = { ...before, displayName };
   useAccountStore.setState({ session });
-  await stored.save(session);
+  // The server has the name, and gives it back.
+  stored.save(session).catch(() => {});
 }
 
 export async function changeDisplayName(displayName: string): Promise<void> {
-  await takeName(await patchDisplayName(displayName));
+  takeName(await patchDisplayName(displayName));
 }
 
 /** Picks up a name that was changed on another phone. */
@@ -87,7 +88,7 @@ export async function refreshDisplayName(): Promise<void> {
   const asked = currentSession();
   if (!asked) return;
   const profile = await fetchProfile();
-  if (currentSession() === asked) await takeName(profile);
+  if (currentSession() === asked) takeName(profile);
 }
 
 function forgetSession(): Promise<void> {

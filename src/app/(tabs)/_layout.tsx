@@ -25,6 +25,7 @@ export default function MainTabs(): ReactElement {
     >
       <Tabs.Screen name="index" options={tab(t("common.tabs.map"), "map", "map-outline")} />
       <Tabs.Screen name="library" options={tab(t("common.tabs.library"), "albums", "albums-outline")} />
+      <Tabs.Screen name="group" options={tab(t("group.title"), "people", "people-outline")} />
       <Tabs.Screen name="settings" options={tab(t("settings.title"), "settings", "settings-outline")} />
     </Tabs>
   );

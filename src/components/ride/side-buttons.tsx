@@ -1,6 +1,7 @@
 import type { ComponentType, ReactElement } from "react";
 import { View } from "react-native";
 
+import { GroupButton } from "@/components/group/group-button";
 import { LayersButton } from "@/components/map/layers-sheet";
 import { SosButton } from "@/components/sos/sos-button";
 
@@ -8,7 +9,7 @@ import { SosButton } from "@/components/sos/sos-button";
 const PITCH_DP = 64;
 
 /** Under SOS, most needed first. */
-const GIVING_WAY: ComponentType[] = [LayersButton];
+const GIVING_WAY: ComponentType[] = [LayersButton, GroupButton];
 
 /** The column at the top right of the map. SOS is always there, and the rest as far as they fit in `heightDp`. */
 export function SideButtons({ heightDp }: { heightDp: number }): ReactElement {

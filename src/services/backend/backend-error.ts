@@ -46,3 +46,8 @@ export function readReply<Reply>(schema: z.ZodType<Reply>, { data }: { data: unk
 export function readEmptyReply(reply: { data: unknown }): void {
   readReply(z.union([z.literal(""), z.object({})]).nullish(), reply);
 }
+
+/** Whether the server refused what the rider typed, so that the cause belongs beside the field. */
+export function refusedInput(error: unknown): boolean {
+  return ["badPhone", "wrongCode", "codeExpired", "noSuchGroup", "groupFull"].some((code) => failedWith(error, code));
+}

@@ -1,0 +1,37 @@
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+
+import { AppText } from "@/components/ui/app-text";
+import { FrostedCard } from "@/components/ui/frosted-card";
+import { RoundButton } from "@/components/ui/round-button";
+import { attempt } from "@/hooks/attempt";
+import type { Group } from "@/lib/api/group";
+import { shareCode } from "@/services/account/share-code";
+import { notifier } from "@/services/notifier";
+
+export function InviteCard({ group: { name, code } }: { group: Group }): ReactElement {
+  const { t } = useTranslation();
+  const share = async (): Promise<void> => {
+    const outcome = await shareCode({ code, invitation: t("group.invite.message", { name, code }) });
+    if (outcome === "copied") notifier.notify(t("group.invite.copied"));
+  };
+  return (
+    <FrostedCard className="gap-1 px-4 py-3">
+      <AppText role="heading" variant="heading">
+        {name}
+      </AppText>
+      <View className="flex-row items-center gap-3">
+        <View className="flex-1 flex-row flex-wrap items-center gap-x-3">
+          <AppText variant="small" tone="muted">
+            {t("group.join.label")}
+          </AppText>
+          <AppText selectable testID="join-code" variant="figure" tone="accent" style={{ letterSpacing: 2 }}>
+            {code}
+          </AppText>
+        </View>
+        <RoundButton icon="share-social" label={t("group.invite.action")} onPress={() => attempt(share())} />
+      </View>
+    </FrostedCard>
+  );
+}
