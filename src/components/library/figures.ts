@@ -8,9 +8,12 @@ import type { Units } from "@/types/settings";
 export type Figures = [label: string, value: string][];
 
 export function trailFigures(trail: Trail, units: Units): Figures {
+  // A line with no altitudes, such as a planned route, is stored with an ascent of 0, which would pass for flat.
+  const ascent: Figures =
+    trail.ascentM > 0 ? [[translator.t("library.trail.ascent"), writeQuantity(shortLength(trail.ascentM, units))]] : [];
   return [
     [translator.t("library.trail.distance"), writeQuantity(travelLength(trail.distanceM, units))],
-    [translator.t("library.trail.ascent"), writeQuantity(shortLength(trail.ascentM, units))],
+    ...ascent,
     [translator.t("library.trail.points"), writeNumber(trail.pointCount)],
     [translator.t("library.trail.segments"), writeNumber(trail.segmentCount)],
   ];
