@@ -2,12 +2,17 @@ import { randomUUID } from "node:crypto";
 import { mkdtempSync, rmSync } from "node:fs";
 import { tmpdir } from "node:os";
 import { join } from "node:path";
+import { eq, sql } from "drizzle-orm";
 import { Client } from "pg";
-import { expect, onTestFinished, test } from "vitest";
+import { expect, onTestFinished, test, vi } from "vitest";
 
 import { copyEmptyDatabase } from "@test/support/database-template";
-import { askCode, call, CLIP, formGroup, newPhone, openSocket } from "@test/support/group-client";
+import { askCode, call, CLIP, formGroup, newPhone, openSocket, until } from "@test/support/group-client";
 import { startTestServer } from "@test/support/test-server";
+
+import { PositionWriter } from "../live/positions";
+import { openPostgres } from "./postgres";
+import { memberships } from "./tables";
 
 const TEST_DATABASE_URL = process.env.TEST_DATABASE_URL;
 
@@ -28,13 +33,45 @@ test("a second server is refused the embedded database, and a killed one's is ta
   expect((await call(await start({ DATA_DIR }), riders[0], "GET /me")).body.group).toEqual(group);
 });
 
-test.runIf(TEST_DATABASE_URL)("two instances serve one group, through lost notifications and a kill", async () => {
+async function createDatabase() {
   const admin = new Client(TEST_DATABASE_URL);
   await admin.connect();
   const name = `test_${randomUUID().replaceAll("-", "")}`;
   await admin.query(`create database ${name}`);
   onTestFinished(() => admin.query(`drop database ${name} with (force)`).finally(() => admin.end()), 60_000);
   const DATABASE_URL = Object.assign(new URL(TEST_DATABASE_URL), { pathname: name }).href;
+  return { admin, name, DATABASE_URL };
+}
+
+test.runIf(TEST_DATABASE_URL)("two instances write the same riders' positions in opposite orders", async () => {
+  const { admin, name, DATABASE_URL } = await createDatabase();
+  // As in a large table, the rows are then reached through their index, in the order of the batch.
+  for (const join of ["hashjoin", "mergejoin"]) await admin.query(`alter database ${name} set enable_${join} = off`);
+  const { db, close } = await openPostgres(DATABASE_URL);
+  onTestFinished(close);
+  await db.execute(sql`insert into accounts (phone, display_name) select n, n from generate_series(1, 2000) n`);
+  await db.execute(sql`insert into memberships (user_id) select id from accounts`);
+  await db.execute(sql`analyze`);
+  const seats = await db.select().from(memberships).limit(3);
+  const writers = [new PositionWriter(db), new PositionWriter(db)];
+  const logged = vi.spyOn(console, "error");
+
+  // Both are held up at the middle row, and then let go.
+  await db.transaction(async (tx) => {
+    await tx.select().from(memberships).where(eq(memberships.userId, seats[1].userId)).for("update");
+    for (const writer of writers) {
+      for (const seat of seats.reverse()) writer.add({ ...seat, lat: 1, lon: 2, at: Date.now() });
+    }
+    const waiting = "select from pg_stat_activity where datname = $1 and wait_event_type = 'Lock'";
+    await until(async () => (await admin.query(waiting, [name])).rowCount === 2);
+  });
+  await Promise.all(writers.map((writer) => writer.drain()));
+  expect(logged.mock.calls).toEqual([]);
+  expect(await db.$count(memberships, eq(memberships.lastLat, 1))).toBe(3);
+});
+
+test.runIf(TEST_DATABASE_URL)("two instances serve one group, through lost notifications and a kill", async () => {
+  const { admin, name, DATABASE_URL } = await createDatabase();
   // Together, so that both find the database empty.
   const [east, west] = await Promise.all([start({ DATABASE_URL }), start({ DATABASE_URL })]);
 

@@ -1,5 +1,5 @@
 import { normalizeIP } from "@fastify/rate-limit";
-import { and, gt, inArray, lte, sql } from "drizzle-orm";
+import { and, eq, gt, lte, sql } from "drizzle-orm";
 
 import { ApiError } from "../api-error";
 import type { Db } from "./database";
@@ -44,11 +44,12 @@ export async function countTry(db: Db, limits: Limit[]): Promise<void> {
   }
 }
 
-/** Takes back a try that turned out not to count. */
+/** Takes back a try that turned out not to count. One row at a time, so that two of these can't deadlock. */
 export async function forgiveTry(db: Db, limits: Limit[]): Promise<void> {
-  const keys = limits.map(({ key }) => key);
-  await db
-    .update(tallies)
-    .set({ count: sql`${tallies.count} - 1` })
-    .where(and(inArray(tallies.key, keys), gt(tallies.count, 0)));
+  for (const { key } of limits) {
+    await db
+      .update(tallies)
+      .set({ count: sql`${tallies.count} - 1` })
+      .where(and(eq(tallies.key, key), gt(tallies.count, 0)));
+  }
 }

@@ -24,6 +24,13 @@ const senderOf = ({ userId, version }: { userId: string; version: number }): str
 /** Stores each sender's newest position and announces them all, but only for seats that are still current. */
 async function storePositions(tx: Db, batch: Position[]): Promise<void> {
   const newest = [...new Map(batch.map((position) => [senderOf(position), position])).values()];
+  // An update locks its rows in any order, so two instances that hold the same riders would deadlock.
+  await tx
+    .select({ userId: memberships.userId })
+    .from(memberships)
+    .where(sql`${memberships.userId} = any(${sql.param(newest.map(({ userId }) => userId))})`)
+    .orderBy(memberships.userId)
+    .for("update");
   const stored = await tx
     .update(memberships)
     .set({ lastLat: sql`sent.lat`, lastLon: sql`sent.lon`, lastAt: sql`to_timestamp(sent.at / 1000)` })
