@@ -7,8 +7,9 @@ import { expect, onTestFinished, test } from "vitest";
 import { askCode, call, formGroup, newPhone, openSocket, signIn } from "@test/support/group-client";
 import { serveGroups, skipAhead } from "@test/support/groups-server";
 
-import { HOUR_MS, MINUTE_MS } from "../database/limits";
+import { DAY_MS, HOUR_MS, MINUTE_MS } from "../database/limits";
 import { sessions, smsCodes, tallies } from "../database/tables";
+import { sweep } from "../groups/sweep";
 
 const server = serveGroups();
 const ask = (phone) => call(server, null, "POST /auth/sms/request", { phone });
@@ -70,9 +71,55 @@ test("recovery gives back the account and its group, and signing out ends one de
   });
   await call(server, again, "PATCH /me", { displayName: " Zoë'); -- 🏍 " });
   await fresh.hears({ type: "member_renamed", displayName: "Zoë'); -- 🏍" });
-  for (const displayName of ["", " ", "a\0b", "a\nb", "\ud800", "x".repeat(41), 7]) {
+  for (const displayName of ["", " ", "a\0b", "a\nb", "a\u2028b", "\ud800", "x".repeat(41), 7]) {
     expect((await call(server, again, "PATCH /me", { displayName })).status).toBe(400);
   }
+});
+
+test("a new phone signs out a lost one and takes its position off the map, and nobody else's", async () => {
+  const { group, riders } = await formGroup(server, 2);
+  const [lost, friend] = riders;
+  const [losts, friends] = [await openSocket(server, lost), await openSocket(server, friend)];
+  losts.move(10);
+  await friends.hears({ lat: 10 });
+
+  const fresh = await signIn(server, lost.phone);
+  expect((await call(server, fresh, "POST /auth/signout/others")).status).toBe(204);
+  expect(await losts.closed).toBe(4401);
+  await friends.hears({ type: "member_hidden", userId: lost.userId });
+  expect((await call(server, lost, "POST /auth/signout/others")).status).toBe(401);
+  for (const rider of [fresh, friend]) expect((await call(server, rider, "GET /me")).body.group).toEqual(group);
+});
+
+test("a sixth device signs out the one that has gone unused the longest", async () => {
+  const devices = [await signIn(server)];
+  const signInAgain = async () => {
+    skipAhead(3 * HOUR_MS);
+    devices.push(await signIn(server, devices[0].phone));
+  };
+  await signInAgain();
+  const seconds = await openSocket(server, devices[1]);
+  while (devices.length < 5) await signInAgain();
+  await call(server, devices[0], "GET /me");
+  await signInAgain();
+  expect(await seconds.closed).toBe(4401);
+  const replies = await Promise.all(devices.map((device) => call(server, device, "GET /me")));
+  expect(replies.map(({ status }) => status)).toEqual([200, 401, 200, 200, 200, 200]);
+});
+
+test("a token ends after 270 days unused, and each call or connect starts them anew", async () => {
+  const [calling, connecting, idle] = [await signIn(server), await signIn(server), await signIn(server)];
+  const idles = await openSocket(server, idle);
+  skipAhead(269 * DAY_MS);
+  await call(server, calling, "GET /me");
+  await openSocket(server, connecting);
+  skipAhead(2 * DAY_MS);
+  expect((await call(server, idle, "GET /me")).status).toBe(401);
+
+  await sweep(server.database, 0);
+  expect(await idles.closed).toBe(4401);
+  for (const rider of [calling, connecting]) expect((await call(server, rider, "GET /me")).status).toBe(200);
+  expect((await signIn(server, idle.phone)).userId).toBe(idle.userId);
 });
 
 test("the gateway gets the code, and its refusal or silence is an error that costs the number nothing", async () => {

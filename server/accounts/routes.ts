@@ -9,7 +9,7 @@ import type { Db } from "../database/database";
 import { countChange } from "../groups/roster";
 import { stopSharing } from "../live/positions";
 import { readProfile, renameAccount } from "./profile";
-import { callerOf, endSession, openSession, requireSession } from "./sessions";
+import { callerOf, openSession, requireSession, signOut } from "./sessions";
 import { redeemCode, sendCode } from "./sms-codes";
 
 function readPhone(text: string): string {
@@ -35,7 +35,12 @@ export const accountRoutes: FastifyPluginAsyncZod<{ db: Db }> = async (app, { db
   requireSession(app, db);
 
   app.post("/auth/signout", async (request, reply) => {
-    await endSession(db, callerOf(request));
+    await signOut(db, callerOf(request), "this");
+    return reply.status(204).send();
+  });
+
+  app.post("/auth/signout/others", async (request, reply) => {
+    await signOut(db, callerOf(request), "others");
     return reply.status(204).send();
   });
 

@@ -1,11 +1,12 @@
 import { createHash, randomBytes, randomInt } from "node:crypto";
-import { eq } from "drizzle-orm";
+import { and, desc, eq, gt, inArray, lte, ne, type SQL } from "drizzle-orm";
 import type { FastifyInstance, FastifyRequest } from "fastify";
 
 import type { Credentials } from "@/lib/api/account";
 
 import { ApiError } from "../api-error";
 import type { Db } from "../database/database";
+import { DAY_MS, HOUR_MS } from "../database/limits";
 import { accounts, memberships, sessions } from "../database/tables";
 import { publish } from "../live/notices";
 import { stopSharing } from "../live/positions";
@@ -13,6 +14,21 @@ import { stopSharing } from "../live/positions";
 export interface Session {
   tokenHash: string;
   userId: string;
+}
+
+/** Longer than a winter off, since signing in again needs a signal that the trailhead may lack. */
+const IDLE_LIFE_MS = 270 * DAY_MS;
+const SESSIONS_PER_ACCOUNT = 5;
+
+const idleLimit = (): Date => new Date(Date.now() - IDLE_LIFE_MS);
+
+/** Deletes the chosen sessions, and closes their sockets on every instance. */
+async function dropSessions(tx: Db, which: SQL): Promise<void> {
+  const dropped = await tx.delete(sessions).where(which).returning();
+  await publish(
+    tx,
+    dropped.map(({ userId, tokenHash }) => ({ kind: "signedOut", userId, tokenHash })),
+  );
 }
 
 function hashToken(token: string): string {
@@ -28,27 +44,46 @@ export function openSession(db: Db, phone: string): Promise<Credentials> {
       .onConflictDoUpdate({ target: accounts.phone, set: { phone } })
       .returning();
     await tx.insert(memberships).values({ userId }).onConflictDoNothing();
+
+    const leastUsed = tx
+      .select({ tokenHash: sessions.tokenHash })
+      .from(sessions)
+      .where(eq(sessions.userId, userId))
+      .orderBy(desc(sessions.usedAt))
+      .offset(SESSIONS_PER_ACCOUNT - 1);
+    await dropSessions(tx, inArray(sessions.tokenHash, leastUsed));
+
     const token = randomBytes(32).toString("base64url");
-    await tx.insert(sessions).values({ tokenHash: hashToken(token), userId });
+    await tx.insert(sessions).values({ tokenHash: hashToken(token), userId, usedAt: new Date() });
     return { token, userId };
   });
 }
 
+/** Finding a session counts as a use of it. */
 export async function findSession(db: Db, token: unknown): Promise<Session | undefined> {
   if (typeof token !== "string") return undefined;
+  const own = eq(sessions.tokenHash, hashToken(token));
   const [session] = await db
-    .select({ tokenHash: sessions.tokenHash, userId: sessions.userId })
+    .select()
     .from(sessions)
-    .where(eq(sessions.tokenHash, hashToken(token)));
+    .where(and(own, gt(sessions.usedAt, idleLimit())));
+  if (session && Date.now() - session.usedAt.getTime() > HOUR_MS) {
+    await db.update(sessions).set({ usedAt: new Date() }).where(own);
+  }
   return session;
 }
 
-export function endSession(db: Db, { tokenHash, userId }: Session): Promise<void> {
+/** Signs out this device or all the account's others. Either may be the one whose position is shown. */
+export function signOut(db: Db, { tokenHash, userId }: Session, devices: "this" | "others"): Promise<void> {
+  const chosen = (devices === "this" ? eq : ne)(sessions.tokenHash, tokenHash);
   return db.transaction(async (tx) => {
-    await tx.delete(sessions).where(eq(sessions.tokenHash, tokenHash));
-    await publish(tx, [{ kind: "signedOut", userId, tokenHash }]);
+    await dropSessions(tx, and(eq(sessions.userId, userId), chosen)!);
     await stopSharing(tx, userId);
   });
+}
+
+export function dropIdleSessions(db: Db): Promise<void> {
+  return db.transaction((tx) => dropSessions(tx, lte(sessions.usedAt, idleLimit())));
 }
 
 /** Makes every route of this plugin refuse a caller who is not signed in, before the body is read. */

@@ -11,13 +11,19 @@ export const accounts = pgTable("accounts", {
   createdAt: timestamp("created_at", INSTANT).notNull().defaultNow(),
 });
 
-export const sessions = pgTable("sessions", {
-  tokenHash: text("token_hash").primaryKey(),
-  userId: uuid("user_id")
-    .notNull()
-    .references(() => accounts.id, { onDelete: "cascade" }),
-  createdAt: timestamp("created_at", INSTANT).notNull().defaultNow(),
-});
+export const sessions = pgTable(
+  "sessions",
+  {
+    tokenHash: text("token_hash").primaryKey(),
+    userId: uuid("user_id")
+      .notNull()
+      .references(() => accounts.id, { onDelete: "cascade" }),
+    createdAt: timestamp("created_at", INSTANT).notNull().defaultNow(),
+    /** To within an hour. */
+    usedAt: timestamp("used_at", INSTANT).notNull().defaultNow(),
+  },
+  (table) => [index("sessions_by_user").on(table.userId)],
+);
 
 export const smsCodes = pgTable("sms_codes", {
   phone: text("phone").primaryKey(),

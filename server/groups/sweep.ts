@@ -1,5 +1,6 @@
 import { desc, gt, inArray, lte, sql } from "drizzle-orm";
 
+import { dropIdleSessions } from "../accounts/sessions";
 import type { Database } from "../database/database";
 import { DAY_MS } from "../database/limits";
 import { clips, memberships, smsCodes, tallies } from "../database/tables";
@@ -12,6 +13,7 @@ export async function sweep({ db, vacuum }: Database, clipStorageBytes: number):
   const dayAgo = new Date(now.getTime() - DAY_MS);
   await db.delete(smsCodes).where(lte(smsCodes.expiresAt, now));
   await db.delete(tallies).where(lte(tallies.expiresAt, now));
+  await dropIdleSessions(db);
 
   await withGroupsLocked(db, async (tx) => {
     const hidden = await tx.update(memberships).set(NO_POSITION).where(lte(memberships.lastAt, dayAgo)).returning();

@@ -9,7 +9,7 @@ export const shownNameSchema = z
   .trim()
   .min(1)
   .max(MAX_NAME_LENGTH)
-  .regex(/^[^\p{Cc}\p{Cs}]*$/u, "must be one line of text");
+  .regex(/^[^\p{Cc}\p{Cs}\p{Zl}\p{Zp}]*$/u, "must be one line of text");
 
 /** With its country code. The server reads it into E.164. */
 const phone = z.string().max(40);
