@@ -1,5 +1,6 @@
 import { create } from "zustand";
 
+import { translator } from "@/i18n/translator";
 import { type FinishedRecording, type LibraryContent, newestFirst, waypointWithDefaults } from "@/lib/library/content";
 import { asLibraryError, type LibraryError } from "@/lib/library/library-error";
 import { sampleContent } from "@/lib/sample/sample-content";
@@ -7,6 +8,7 @@ import { openAppLibrary } from "@/services/library/app-library";
 import type { Imported, TrailChange } from "@/services/library/library-files";
 import { createQueue } from "@/lib/async/queue";
 import { newId } from "@/services/new-id";
+import { notifier } from "@/services/notifier";
 import { dropMedia } from "@/services/storage/media";
 import type { LatLon, Polyline } from "@/types/geo";
 import type { Route, Track, Trail, Waypoint } from "@/types/library";
@@ -39,10 +41,14 @@ type Part = "trails" | "waypoints";
 /** Faults that trying again won't mend stay on show. A failed read is shown only until a later one works. */
 let lastingProblem: string | null = null;
 let failedReads = 0;
+let faults = 0;
 
 function report(error: LibraryError): void {
+  faults++;
   if (error.fault === "unreadable") failedReads++;
   else lastingProblem = error.message;
+  // The rider may never open the Library, where the problem stays on show.
+  if (error.message !== getState().problem) notifier.notify(error.message);
   setState({ problem: error.message });
 }
 
@@ -57,8 +63,9 @@ async function loadOnce(part: Part, read: () => Promise<Partial<LibraryState>>):
   if (loads.get(part) === "whole") return;
   await inTurn(async () => {
     if (loads.get(part) === "whole") return;
-    const failedBefore = failedReads;
+    const [failedBefore, faultsBefore] = [failedReads, faults];
     await read().then(setState, (error: unknown) => report(asLibraryError(error)));
+    if (part === "waypoints" && faults > faultsBefore) notifier.notify(translator.t("speech.problem.waypoints"));
     loads.set(part, failedReads === failedBefore ? "whole" : "failed");
     const retryable = [...loads.values()].includes("failed");
     setState(retryable ? { retryable } : { retryable, problem: lastingProblem });

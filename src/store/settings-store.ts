@@ -3,7 +3,6 @@ import { create } from "zustand";
 
 import { DEFAULT_PREFERENCES } from "@/constants/settings";
 import { translator } from "@/i18n/translator";
-import { createQueue } from "@/lib/async/queue";
 import { phoneLanguage } from "@/services/phone-language";
 import { storedValue } from "@/services/storage/stored-value";
 import { LANGUAGES, type Preferences } from "@/types/settings";
@@ -21,13 +20,10 @@ const stored = storedValue<Partial<Preferences>>(
     })
     .partial(),
 );
-const inTurn = createQueue();
-let chosen: Partial<Preferences> = {};
 
 export const useSettingsStore = create<Preferences>(() => DEFAULT_PREFERENCES);
 
 function apply(choices: Partial<Preferences>): void {
-  chosen = choices;
   const preferences = { ...DEFAULT_PREFERENCES, language: phoneLanguage() ?? DEFAULT_PREFERENCES.language, ...choices };
   void translator.changeLanguage(preferences.language);
   useSettingsStore.setState(preferences);
@@ -40,9 +36,6 @@ export async function loadSettings(): Promise<void> {
 }
 
 /** Rejects, changing nothing, when the change can't be stored. */
-export function changeSettings(change: Partial<Preferences>): Promise<void> {
-  return inTurn(async () => {
-    await stored.save({ ...chosen, ...change });
-    apply({ ...chosen, ...change });
-  });
+export async function changeSettings(change: Partial<Preferences>): Promise<void> {
+  apply(await stored.update((chosen) => ({ ...chosen, ...change })));
 }

@@ -1,7 +1,6 @@
 import { z } from "zod";
 import { create } from "zustand";
 
-import { createQueue } from "@/lib/async/queue";
 import { type SosContact, sosContactSchema } from "@/lib/sos/contact";
 import { storedValue } from "@/services/storage/stored-value";
 
@@ -13,21 +12,18 @@ const sosSchema = z.object({
 type SosSetup = z.infer<typeof sosSchema>;
 
 const stored = storedValue("sos", sosSchema);
-const inTurn = createQueue();
+const NO_SETUP: SosSetup = { contacts: [], emergencyNumber: null };
 
-export const useSosStore = create<SosSetup>(() => ({ contacts: [], emergencyNumber: null }));
+export const useSosStore = create<SosSetup>(() => NO_SETUP);
 
 export async function loadSosSetup(): Promise<void> {
   useSosStore.setState((await stored.load()) ?? {});
 }
 
 /** Rejects, changing nothing, when the change can't be stored. */
-function change(edit: (setup: SosSetup) => Partial<SosSetup>): Promise<void> {
-  return inTurn(async () => {
-    const changed = { ...useSosStore.getState(), ...edit(useSosStore.getState()) };
-    await stored.save(changed);
-    useSosStore.setState(changed);
-  });
+async function change(edit: (setup: SosSetup) => Partial<SosSetup>): Promise<void> {
+  const changed = await stored.update((setup) => ({ ...(setup ?? NO_SETUP), ...edit(setup ?? NO_SETUP) }));
+  useSosStore.setState(changed);
 }
 
 /** Adds or replaces. */

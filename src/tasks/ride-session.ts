@@ -114,7 +114,7 @@ export class RideSession {
     return this.inTurn(async () => {
       const { state } = this;
       if (state === this.written) return;
-      const results = await Promise.allSettled([this.log?.flush(), writeRideState(this.disk, state)]);
+      const results = await Promise.allSettled([this.log?.flush(), writeRideState(this.disk, state, this.log?.mark)]);
       const failing = results.some(({ status }) => status === "rejected");
       this.written = failing ? null : state;
       if (failing === this.storageFailing) return;

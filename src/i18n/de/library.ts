@@ -35,6 +35,12 @@ export const library = {
       body: "Importiere eine GPX-Datei oder setze einen Wegpunkt.",
     },
   },
+  storage: {
+    unwritable: "Es ließ sich nichts mehr speichern. Gib Speicher frei und versuche es erneut.",
+    unreadable: "Das Gespeicherte war nicht lesbar. Es bleibt erhalten.",
+    layers: "Deine Kartenebenen waren nicht lesbar. Wähle sie neu.",
+    vehicle: "Dein Fahrzeug war nicht lesbar. Gib es neu ein, um Tankstopps zu sehen.",
+  },
   retry: "Erneut versuchen",
   visible: "{{name}} auf der Karte zeigen",
   more: "Aktionen für {{name}}",

@@ -21,6 +21,12 @@ export const library = {
     route: { title: "No routes yet", body: "Planned routes from the GPX files that you import appear here." },
     waypoint: { title: "No waypoints yet", body: "Import a GPX file, or add a waypoint on the map." },
   },
+  storage: {
+    unwritable: "Nothing more could be stored. Free some space and try again.",
+    unreadable: "What was stored could not be read. It has been kept.",
+    layers: "Your choice of map layers could not be read. Choose them again.",
+    vehicle: "Your vehicle could not be read. Set it again to see fuel stops.",
+  },
   retry: "Try again",
   visible: "Show {{name}} on the map",
   more: "Actions for {{name}}",

@@ -35,6 +35,12 @@ export const library = {
       body: "Importa un GPX o añade un punto en el mapa.",
     },
   },
+  storage: {
+    unwritable: "No se pudo guardar nada más. Libera espacio e inténtalo de nuevo.",
+    unreadable: "No se pudo leer lo guardado. Se conserva.",
+    layers: "No se pudieron leer tus capas del mapa. Vuelve a elegirlas.",
+    vehicle: "No se pudo leer tu vehículo. Vuelve a indicarlo para ver dónde repostar.",
+  },
   retry: "Reintentar",
   visible: "Mostrar {{name}} en el mapa",
   more: "Acciones para {{name}}",

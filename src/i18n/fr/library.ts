@@ -35,6 +35,12 @@ export const library = {
       body: "Importez un GPX ou ajoutez un repère sur la carte.",
     },
   },
+  storage: {
+    unwritable: "Plus rien ne peut être enregistré. Libérez de l'espace et réessayez.",
+    unreadable: "Les données enregistrées sont illisibles. Elles sont conservées.",
+    layers: "Votre choix de calques est illisible. Choisissez-les de nouveau.",
+    vehicle: "Votre véhicule est illisible. Renseignez-le de nouveau pour voir où faire le plein.",
+  },
   retry: "Réessayer",
   visible: "Afficher {{name}} sur la carte",
   more: "Actions pour {{name}}",

@@ -35,6 +35,12 @@ export const library = {
       body: "Importe um GPX ou adicione um ponto no mapa.",
     },
   },
+  storage: {
+    unwritable: "Não foi possível salvar mais nada. Libere espaço e tente de novo.",
+    unreadable: "Não foi possível ler o que estava salvo. Os dados foram mantidos.",
+    layers: "Não foi possível ler suas camadas do mapa. Escolha-as de novo.",
+    vehicle: "Não foi possível ler seu veículo. Informe-o de novo para ver onde abastecer.",
+  },
   retry: "Tentar de novo",
   visible: "Mostrar {{name}} no mapa",
   more: "Ações para {{name}}",

@@ -49,6 +49,10 @@ export function sealJson(value: unknown): Uint8Array {
   return seal([utf8fromStringLoose(JSON.stringify(value))]);
 }
 
+export function checksumOfJson(value: unknown): number {
+  return new Int32Array(sealJson(value).buffer)[3];
+}
+
 /** The checksum and version vouch for the shape, so 10,000 waypoints need no check of each field. */
 export function unsealJson<Value>(file: Uint8Array): Value {
   return JSON.parse(utf8toString(unseal(file))) as Value;

@@ -32,6 +32,12 @@ export interface RestoredRecording {
   startedAt: number;
   recorder: Recorder;
   line: Polyline;
+  /** Less than the recorder's serial when entries have been lost. */
+  entryCount: number;
+}
+
+export function isNewerLog(text: string): boolean {
+  return Number(/"recordingLog":(\d+)/.exec(text)?.[1]) > VERSION;
 }
 
 export function logHeader({ id, startedAt }: { id: string; startedAt: number }): string {
@@ -65,15 +71,19 @@ function isRow(value: unknown): value is Row {
 /** The recording as it stood at its last whole entry, paused. Null when the log has no header. */
 export function readLog(text: string): RestoredRecording | null {
   const values = text.split("\n").filter(Boolean).map(parseLine);
-  const header = headerSchema.safeParse(values.find((value) => value !== null && !Array.isArray(value))).data;
+  const header = values
+    .filter((value) => !Array.isArray(value))
+    .flatMap((value) => headerSchema.safeParse(value).data ?? [])[0];
   if (!header) return null;
 
   const builder = new PolylineBuilder();
   let last: Row = [0, 0, 0, 0, null];
   let segment = 0;
+  let entryCount = 0;
   for (const row of values.filter(isRow).sort((a, b) => a[0] - b[0])) {
     if (row[0] === last[0]) continue;
     last = row;
+    entryCount++;
     if (row.length === 5) continue;
     if (row[5] !== segment) builder.endSegment();
     segment = row[5];
@@ -86,5 +96,5 @@ export function readLog(text: string): RestoredRecording | null {
   const gauges = { elapsedSec, movingSec, maxSpeedMps, altM, speedMps: 0 };
   const figures = { ...gauges, distanceM, ascentM, points: builder.count, segments: line.segmentStarts.length };
   const recorder = { ...NEW_RECORDER, serial, figures, climb: { ...NO_CLIMB, ascentM } };
-  return { id: header.id, startedAt: header.startedAt, recorder, line };
+  return { id: header.id, startedAt: header.startedAt, recorder, line, entryCount };
 }

@@ -172,7 +172,10 @@ describe("the log", () => {
   });
 
   it("keeps segments apart when their break is lost", () => {
-    expect(readLog(HEADER + encodeEntries(live.entries.filter(({ type }) => type !== "break")))).toEqual(readLog(text));
+    expect(readLog(HEADER + encodeEntries(live.entries.filter(({ type }) => type !== "break")))).toEqual({
+      ...readLog(text),
+      entryCount: live.entries.length - 1,
+    });
   });
 
   it("restores a recording that has no point yet", () => expect(readLog(HEADER)!.recorder).toEqual(NEW_RECORDER));

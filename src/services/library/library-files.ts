@@ -46,22 +46,21 @@ export class LibraryFiles {
     onFault: (error: LibraryError) => void = () => {},
   ) {
     this.folder = new LibraryFolder(disk, newId, onFault);
-    this.index = new TrailIndex(keyValues);
+    this.index = new TrailIndex(disk, keyValues);
   }
 
   /** Newest first. A trail exists while its line file does. */
   loadTrails(): Promise<Trail[]> {
     return this.inTurn(async () => {
       await this.folder.discardUnfinished();
-      const indexed = new Map((await this.index.read())?.map((trail) => [trail.id, trail]));
+      const indexed = await this.index.read();
       const found = await this.folder.readEach(await this.folder.list("lines"), async ({ id, draftOnly }) => {
         if (draftOnly && !(await this.readLine(id))) return null;
         return indexed.get(id) ?? (await this.readTrail(id));
       });
       const trails = newestFirst(found);
-      const current = trails.length === indexed.size && trails.every((trail) => indexed.has(trail.id));
       // The index only saves time, so the library opens even if it can't be written.
-      if (!current) await this.index.write(trails).catch(() => {});
+      await this.index.catchUp(trails, indexed).catch(() => {});
       return trails;
     });
   }
@@ -183,11 +182,13 @@ export class LibraryFiles {
     return this.folder.read(path, unsealJson<Waypoint[]>);
   }
 
-  /** A lost summary is made again from the points, so that it costs a ride only its name and notes. */
+  /** A lost summary comes from the index, or else from the points, so that it costs a ride only its name and notes. */
   private async readTrail(id: string): Promise<Trail | null> {
     const trail = await this.folder.read(pathOn("trails", id), unsealJson<Trail>);
     if (trail) return trail;
     const line = await this.readLine(id);
+    const known = this.index.lastKnown(id);
+    if (known && known.pointCount === line?.lat.length) return known;
     const name = translator.t("importing.recoveredTrack");
     return line && recordedTrack({ id, name, notes: "", createdAt: line.timeMs[0] || Date.now(), line });
   }

@@ -1,6 +1,7 @@
 import { Directory, File, Paths } from "expo-file-system";
 
 import type { Disk } from "./disk";
+import { withPlainFailure } from "./failed-write";
 
 const fileAt = (name: string): File => new File(Paths.document, name);
 
@@ -15,9 +16,9 @@ export const appDisk: Disk = {
     const file = fileAt(name);
     return file.exists ? file.bytes() : null;
   },
-  write: async (name, content) => inReadyFolder(name).write(content),
-  append: async (name, text) => inReadyFolder(name).write(text, { append: true }),
-  move: async (from, to) => fileAt(from).move(inReadyFolder(to), { overwrite: true }),
+  write: withPlainFailure(async (name, content) => inReadyFolder(name).write(content)),
+  append: withPlainFailure(async (name, text) => inReadyFolder(name).write(text, { append: true })),
+  move: withPlainFailure(async (from, to) => fileAt(from).move(inReadyFolder(to), { overwrite: true })),
   async remove(name) {
     const file = fileAt(name);
     if (file.exists) file.delete();

@@ -1,6 +1,7 @@
 import { createStore, promisifyRequest } from "idb-keyval";
 
 import type { Disk } from "./disk";
+import { withPlainFailure } from "./failed-write";
 
 type PieceKey = [name: string, position: number];
 
@@ -11,11 +12,11 @@ const asBytes = (content: Uint8Array | string): Uint8Array =>
   typeof content === "string" ? new TextEncoder().encode(content) : content;
 
 /** Settles when the whole transaction is stored, which is where a full disk shows. */
-function change(edit: (files: IDBObjectStore) => void | Promise<void>): Promise<void> {
-  return withFiles("readwrite", async (files) => {
+const change = withPlainFailure((edit: (files: IDBObjectStore) => void | Promise<void>) =>
+  withFiles("readwrite", async (files) => {
     await Promise.all([promisifyRequest(files.transaction), edit(files)]);
-  });
-}
+  }),
+);
 
 function putPieces(files: IDBObjectStore, name: string, pieces: Uint8Array[]): void {
   files.delete(piecesOf(name));

@@ -1,14 +1,12 @@
 import { File, Paths } from "expo-file-system";
 
 import { appDisk } from "./app-disk";
-import { newMediaName } from "./media-name";
+import { writeMedia } from "./media-file";
 
 /** Copies a photo or clip out of a cache that the system may clear. Gives its name within the app's folder. */
 export async function keepMedia(sourceUri: string, extension: string): Promise<string> {
-  const name = newMediaName(extension);
   // Not File.copy, which on Android makes an empty file from some providers.
-  await appDisk.write(name, await new File(sourceUri).bytes());
-  return name;
+  return writeMedia(await new File(sourceUri).bytes(), extension);
 }
 
 export async function mediaUri(name: string): Promise<string> {

@@ -1,13 +1,11 @@
 import { appDisk } from "./app-disk";
-import { newMediaName } from "./media-name";
+import { writeMedia } from "./media-file";
 
 const objectUrls = new Map<string, string>();
 
 export async function keepMedia(sourceUri: string, extension: string): Promise<string> {
-  const name = newMediaName(extension);
   const response = await fetch(sourceUri);
-  await appDisk.write(name, new Uint8Array(await response.arrayBuffer()));
-  return name;
+  return writeMedia(new Uint8Array(await response.arrayBuffer()), extension);
 }
 
 export async function mediaUri(name: string): Promise<string> {

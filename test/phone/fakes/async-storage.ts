@@ -3,6 +3,12 @@ import { behave, device, isAndroid, nativeCalls } from "./device";
 const native = nativeCalls();
 const call = <Result>(effect: () => Result) => native(() => behave(device.keyValueStore, effect));
 
+/** A change is one transaction: a kill leaves all of it or none. */
+function change(effect: () => void) {
+  void native(() => device.beforeWrite());
+  return call(effect);
+}
+
 const ANDROID_DATABASE_BYTES = 6 * 2 ** 20;
 const ANDROID_ROW_BYTES = 2 * 2 ** 20;
 
@@ -16,11 +22,11 @@ export default {
       return value;
     }),
   setItem: (key: string, value: string) =>
-    call(() => {
+    change(() => {
       const after = new Map(device.keyValues).set(key, value);
       const bytes = [...after.values()].reduce((sum, text) => sum + Buffer.byteLength(text), 0);
       if (device.diskFull || (isAndroid && bytes > ANDROID_DATABASE_BYTES)) throw new Error("database or disk is full");
       device.keyValues = after;
     }),
-  removeItem: (key: string) => call(() => void device.keyValues.delete(key)),
+  removeItem: (key: string) => change(() => void device.keyValues.delete(key)),
 };

@@ -92,6 +92,10 @@ export function newDevice() {
     files: new Map<string, Uint8Array>(),
     folders: new Set(["file:///documents", "file:///cache"]),
     diskFull: false,
+    /** Runs before each change to a file or a stored value, and may kill the process or fill the disk. */
+    beforeWrite: () => {},
+    /** How much of a write reaches the file when a kill or a full disk cuts it short. */
+    tornShare: 0.5,
     keyValues: new Map<string, string>(),
     /** How AsyncStorage behaves. */
     keyValueStore: "works" as Behaviour,

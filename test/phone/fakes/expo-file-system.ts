@@ -11,6 +11,12 @@ function assertAlive() {
   if (owner !== device.process) throw new Error("The process was killed");
 }
 
+function beginChange() {
+  assertAlive();
+  device.beforeWrite();
+  assertAlive();
+}
+
 function assertRoom() {
   if (device.diskFull) throw new Error("ENOSPC (No space left on device)");
 }
@@ -90,14 +96,19 @@ export class File extends Entry {
     this.write("");
   }
 
-  /** Synchronous, and not atomic: on a full disk the old content is gone and half of the new is there. */
+  /** Synchronous, and not atomic: after a kill or on a full disk, the old content is gone and part of the new is there. */
   write(content: string | Uint8Array, { append = false } = {}) {
     assertAlive();
     this.assertParent();
+    device.beforeWrite();
     const added = Buffer.from(content);
     const kept = (append && device.files.get(this.path)) || new Uint8Array();
-    const written = device.diskFull ? added.subarray(0, added.length >> 1) : added;
-    device.files.set(this.path, Buffer.concat([kept, written]));
+    const torn = device.diskFull || owner !== device.process;
+    device.files.set(
+      this.path,
+      Buffer.concat([kept, torn ? added.subarray(0, added.length * device.tornShare) : added]),
+    );
+    assertAlive();
     assertRoom();
   }
 
@@ -110,7 +121,7 @@ export class File extends Entry {
   }
 
   delete() {
-    assertAlive();
+    beginChange();
     this.content();
     device.files.delete(this.path);
   }
@@ -123,8 +134,9 @@ export class File extends Entry {
   async move(destination: File | Directory, { overwrite = false } = {}) {
     const target = await native(() => this.cleared(destination, overwrite));
     await native(() => {
+      beginChange();
       device.files.set(target.path, this.content());
-      this.delete();
+      device.files.delete(this.path);
       this.path = target.path;
     });
   }
@@ -134,7 +146,7 @@ export class File extends Entry {
     this.content();
     target.assertParent();
     if (target.exists && !overwrite) throw new Error(`Destination already exists: ${target.path}`);
-    device.files.delete(target.path);
+    if (target.exists) target.delete();
     return target;
   }
 
