@@ -2,6 +2,7 @@ import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
 
 import { SettingCard } from "@/components/settings/setting-card";
+import { AppText } from "@/components/ui/app-text";
 import { Button } from "@/components/ui/button";
 import { useCheckCode, useSendCode } from "@/hooks/mutations/use-account-changes";
 import { useCountdown } from "@/hooks/use-countdown";
@@ -42,11 +43,14 @@ function ResendButton({ phone, onSent }: { phone: string; onSent(): void }): Rea
   const { t } = useTranslation();
   const seconds = useCountdown(RESEND_WAIT_SEC);
   const { mutate, isPending } = useSendCode();
-  return (
+  return seconds > 0 ? (
+    <AppText tone="muted" className="py-3 text-center">
+      {t("account.code.resendIn", { seconds })}
+    </AppText>
+  ) : (
     <Button
       kind="plain"
-      label={seconds > 0 ? t("account.code.resendIn", { seconds }) : t("account.code.resend")}
-      disabled={seconds > 0}
+      label={t("account.code.resend")}
       busy={isPending}
       onPress={() => mutate(phone, { onSuccess: onSent })}
     />

@@ -1,5 +1,6 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
+import { View } from "react-native";
 
 import { SharingToggle } from "@/components/live/sharing-toggle";
 import { TalkPanel } from "@/components/live/talk-panel";
@@ -11,7 +12,7 @@ import type { Group } from "@/lib/api/group";
 import { confirm } from "@/store/dialog-store";
 import { leaveGroup } from "@/store/group-store";
 
-import { InviteCard } from "./invite-card";
+import { GroupHeading } from "./group-heading";
 import { MemberList } from "./member-list";
 
 export function CurrentGroup({ group, userId }: { group: Group; userId: string }): ReactElement {
@@ -36,14 +37,15 @@ export function CurrentGroup({ group, userId }: { group: Group; userId: string }
 
   return (
     <>
-      <InviteCard group={group} />
       <FrostedCard>
+        <GroupHeading group={group} />
+        <View className="h-px bg-hairline" />
         <SharingToggle />
       </FrostedCard>
+      <MemberList group={group} userId={userId} />
       <FrostedCard>
         <TalkPanel />
       </FrostedCard>
-      <MemberList group={group} userId={userId} />
       <Button kind="plain" icon="exit-outline" label={t("group.leave.action")} onPress={leave} />
       {isOwner && (
         <Button

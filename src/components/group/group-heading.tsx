@@ -3,21 +3,21 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
 import { AppText } from "@/components/ui/app-text";
-import { FrostedCard } from "@/components/ui/frosted-card";
 import { RoundButton } from "@/components/ui/round-button";
 import { attempt } from "@/hooks/attempt";
 import type { Group } from "@/lib/api/group";
 import { shareCode } from "@/services/account/share-code";
 import { notifier } from "@/services/notifier";
 
-export function InviteCard({ group: { name, code } }: { group: Group }): ReactElement {
+/** The name, and the join code with its share button. */
+export function GroupHeading({ group: { name, code } }: { group: Group }): ReactElement {
   const { t } = useTranslation();
   const share = async (): Promise<void> => {
     const outcome = await shareCode({ code, invitation: t("group.invite.message", { name, code }) });
     if (outcome === "copied") notifier.notify(t("group.invite.copied"));
   };
   return (
-    <FrostedCard className="gap-1 px-4 py-3">
+    <View>
       <AppText role="heading" variant="heading">
         {name}
       </AppText>
@@ -32,6 +32,6 @@ export function InviteCard({ group: { name, code } }: { group: Group }): ReactEl
         </View>
         <RoundButton icon="share-social" label={t("group.invite.action")} onPress={() => attempt(share())} />
       </View>
-    </FrostedCard>
+    </View>
   );
 }
