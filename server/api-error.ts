@@ -23,6 +23,7 @@ function toApiError(error: FastifyError): ApiError {
     return new ApiError(400, "invalidRequest", faults.join("; "));
   }
   const { statusCode = 500, message } = error;
+  if (statusCode === 415) return new ApiError(415, "invalidRequest", "Send JSON, with Content-Type: application/json.");
   if (statusCode < 500) return new ApiError(statusCode, CODE_BY_STATUS[statusCode] ?? "invalidRequest", message);
   console.error(error);
   return new ApiError(500, "serverError", "The server failed to answer.");

@@ -10,7 +10,7 @@ import { openDatabase } from "./database/open-database";
 import { fuelRoutes } from "./fuel/routes";
 import { groupsPlugin } from "./groups/plugin";
 import { openRegion } from "./region/build-region";
-import { sweepReplacedRegions } from "./region/region-store";
+import { holdRegion, sweepReplacedRegions } from "./region/region-store";
 import { regionRoutes } from "./region/routes";
 import { routingRoutes } from "./routing/routes";
 import { searchRoutes } from "./search/routes";
@@ -35,6 +35,10 @@ export async function buildServer(config: Config): Promise<FastifyInstance> {
   app.setNotFoundHandler(() => {
     throw new ApiError(404, "notFound", "There is nothing at this address.");
   });
+  // A client that labels every call as JSON also labels those that have no body.
+  app.addHook("onRequest", async ({ headers }) => {
+    if (!Number(headers["content-length"]) && !headers["transfer-encoding"]) delete headers["content-type"];
+  });
 
   // Any page may call: calls are signed by a bearer token, never by a cookie.
   await app.register(cors, { methods: ["GET", "HEAD", "POST", "PUT", "PATCH", "DELETE"], maxAge: 7200 });
@@ -44,7 +48,8 @@ export async function buildServer(config: Config): Promise<FastifyInstance> {
   if (config.WEB_DIR) await serveWebApp(app, config.WEB_DIR);
 
   const region = await openRegion(config.DATA_DIR, console.log);
-  app.addHook("onListen", () => sweepReplacedRegions(config.DATA_DIR, region));
+  app.addHook("onClose", await holdRegion(region));
+  app.addHook("onListen", () => sweepReplacedRegions(config.DATA_DIR));
   await app.register(regionRoutes, { region, satellite: !!config.SATELLITE_TILES });
   await app.register(routingRoutes, { region });
   await app.register(searchRoutes, { region });

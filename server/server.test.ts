@@ -9,6 +9,7 @@ import { fuelReplySchema } from "@/lib/api/fuel";
 import { regionInfoSchema } from "@/lib/api/region";
 import { ROUTE_PROFILES, routeReplySchema } from "@/lib/api/route";
 import { searchReplySchema } from "@/lib/api/search";
+import { signIn } from "@test/support/group-client";
 import { startTestServer, type TestServer } from "@test/support/test-server";
 
 import { readConfig } from "./config";
@@ -64,6 +65,12 @@ test("a region with no graphs says that it can't route", async () => {
 test.each<[number, string, string, () => Promise<Response>]>([
   [400, "invalidRequest", "JSON", () => post("{")],
   [400, "invalidRequest", "from.lat", () => post('{"from":{"lat":91,"lon":0}}')],
+  [
+    415,
+    "invalidRequest",
+    "application/json",
+    () => call("/route", { method: "POST", body: new URLSearchParams("a=1") }),
+  ],
   [413, "tooLarge", "too large", () => post(JSON.stringify("x".repeat(20_000)))],
   [400, "invalidRequest", "q:", () => call(`/search?q=${"x".repeat(101)}`)],
   [400, "invalidRequest", "west,south,east,north", () => call("/fuel?bbox=1,2,3")],
@@ -75,6 +82,13 @@ test.each<[number, string, string, () => Promise<Response>]>([
     status,
     { error, message: expect.stringContaining(words) },
   ]);
+});
+
+test("a call with no body may be labelled as JSON", async () => {
+  const { token } = await signIn(server);
+  const headers = { authorization: `Bearer ${token}`, "content-type": "application/json" };
+  expect((await call("/me/position", { method: "DELETE", headers })).status).toBe(204);
+  expect((await call("/auth/signout", { method: "POST", headers })).status).toBe(204);
 });
 
 test("a browser gets the app on a screen's path, and JSON on a call's", async () => {

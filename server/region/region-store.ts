@@ -1,4 +1,5 @@
-import { existsSync } from "node:fs";
+import { randomUUID } from "node:crypto";
+import { existsSync, statSync } from "node:fs";
 import { mkdir, mkdtemp, readdir, readFile, rename, rm, writeFile } from "node:fs/promises";
 import { basename, join } from "node:path";
 import { z } from "zod";
@@ -12,6 +13,10 @@ const FORMAT = 1;
 /** In DATA_DIR it names the region that is served. In a region's folder it marks the build as unfinished. */
 const MANIFEST = "region.json";
 const REGIONS = "regions";
+/** Begins the name of a server's mark in the folder of the region that it serves. */
+const HELD = "held-";
+/** An older mark was left by a killed server. */
+const HOLD_MS = 5 * 60_000;
 
 const manifestSchema = regionInfoSchema
   .omit({ satellite: true })
@@ -91,11 +96,30 @@ export async function sweepUnfinishedRegions(dataDir: string): Promise<void> {
   }
 }
 
-/** Only a server knows that nothing still reads a replaced region, so it is the one to remove them. */
-export async function sweepReplacedRegions(dataDir: string, served: Region): Promise<void> {
+/** Marks a region as served until the returned function is called, since instances may share a DATA_DIR. */
+export async function holdRegion({ folder }: Region): Promise<() => Promise<void>> {
+  const mark = join(folder, HELD + randomUUID());
+  // A folder that can't be written can't be swept either.
+  const renew = (): Promise<void> => writeFile(mark, String(Date.now())).catch(() => {});
+  await renew();
+  const renewals = setInterval(renew, HOLD_MS / 5).unref();
+  return () => {
+    clearInterval(renewals);
+    return rm(mark, { force: true }).catch(() => {});
+  };
+}
+
+async function isHeld(folder: string): Promise<boolean> {
+  const marks = (await readdir(folder)).filter((name) => name.startsWith(HELD));
+  const stats = marks.map((name) => statSync(join(folder, name), { throwIfNoEntry: false }));
+  return stats.some((mark) => mark && Date.now() - mark.mtimeMs < HOLD_MS);
+}
+
+/** Removes the replaced regions that no server holds. */
+export async function sweepReplacedRegions(dataDir: string): Promise<void> {
   const folders = await regionFolders(dataDir, { finished: true });
   const newest = await readRegion(dataDir);
   for (const folder of folders) {
-    if (folder !== served.folder && folder !== newest?.folder) await rm(folder, { recursive: true, force: true });
+    if (folder !== newest?.folder && !(await isHeld(folder))) await rm(folder, { recursive: true, force: true });
   }
 }

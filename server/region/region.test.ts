@@ -1,16 +1,16 @@
 import { once } from "node:events";
-import { mkdtempSync, readdirSync, readFileSync, rmSync, writeFileSync } from "node:fs";
+import { existsSync, mkdtempSync, readdirSync, readFileSync, rmSync, writeFileSync } from "node:fs";
 import { createServer } from "node:http";
 import type { AddressInfo } from "node:net";
 import { tmpdir } from "node:os";
 import { join } from "node:path";
-import { afterAll, beforeAll, expect, test } from "vitest";
+import { afterAll, beforeAll, expect, onTestFinished, test, vi } from "vitest";
 
 import { copyEmptyDatabase } from "@test/support/database-template";
 import { sketchOsm, toPbf } from "@test/support/osm-sketch";
 import { spawnEntry, startTestServer } from "@test/support/test-server";
 
-import { readRegion, replaceRegion } from "./region-store";
+import { holdRegion, readRegion, replaceRegion, sweepReplacedRegions } from "./region-store";
 
 const root = mkdtempSync(join(tmpdir(), "off-road-gps-region-"));
 const DATA_DIR = join(root, "my data");
@@ -92,6 +92,31 @@ test("a running server keeps its region, and serves a downloaded one after a res
   expect(await get(`${second.url}/search?q=zweit`)).toMatchObject([{ name: "Zweitdorf" }]);
   await expect.poll(folders, { timeout: 30_000 }).toHaveLength(1);
   await second.stop();
+});
+
+test("a replaced region is kept while another instance serves it, but not for one that was killed", async () => {
+  const dataDir = join(root, "shared");
+  const facts = {
+    name: "a",
+    madeUp: false,
+    bounds: [0, 0, 1, 1],
+    hasElevation: false,
+    builtAt: new Date().toISOString(),
+  };
+  const add = () => replaceRegion(dataDir, facts, async () => {});
+  const regions = [await add(), await add(), await add()];
+  const [releaseStopped, releaseKilled] = await Promise.all(regions.slice(0, 2).map(holdRegion));
+  onTestFinished(releaseKilled);
+  const left = async () => {
+    await sweepReplacedRegions(dataDir);
+    return regions.map(({ folder }) => existsSync(folder));
+  };
+  expect(await left()).toEqual([true, true, true]);
+  await releaseStopped();
+  expect(await left()).toEqual([false, true, true]);
+  vi.setSystemTime(Date.now() + 6 * 60_000);
+  onTestFinished(() => vi.useRealTimers());
+  expect(await left()).toEqual([false, false, true]);
 });
 
 test("a region of another format is refused, unless it is the valley, which can be made again", async () => {
