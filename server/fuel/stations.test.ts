@@ -1,10 +1,17 @@
-import { expect, test } from "vitest";
+import { mkdtempSync, rmSync } from "node:fs";
+import { tmpdir } from "node:os";
+import { join } from "node:path";
+import fastify from "fastify";
+import { validatorCompiler } from "fastify-type-provider-zod";
+import { expect, onTestFinished, test } from "vitest";
 
-import { fuelQuerySchema } from "@/lib/api/fuel";
+import { fuelQuerySchema, MAX_FUEL_STATIONS } from "@/lib/api/fuel";
 import { sketchOsm } from "@test/support/osm-sketch";
 
+import { sendError } from "../api-error";
 import { boxHolds } from "../region/box";
-import { findStations } from "./stations";
+import { fuelRoutes } from "./routes";
+import { findStations, writeStations } from "./stations";
 
 test("stations are nodes and ways, merged within 60 m under the name, and never private", () => {
   const map = sketchOsm();
@@ -33,4 +40,19 @@ test.each(["179,-17,-179,-16", "179,-17,181,-16", "-181,-17,-179,-16"])(
 
 test.each(["", "1,2,3", "1,2,3,4,5", "1,,3,4", "a,2,3,4", "1,5,3,4", "1,2,3,91"])("the box %j is refused", (bbox) => {
   expect(fuelQuerySchema.safeParse({ bbox }).success).toBe(false);
+});
+
+test("a box with too many stations is refused, never cut short", async () => {
+  const folder = mkdtempSync(join(tmpdir(), "off-road-gps-fuel-"));
+  onTestFinished(() => rmSync(folder, { recursive: true }));
+  const map = sketchOsm({ lat: 0, lon: 0 });
+  for (let i = 0; i < MAX_FUEL_STATIONS; i++) map.node([i * 100, 0], { amenity: "fuel" });
+  map.node([0, 200_000], { amenity: "fuel" });
+  await writeStations(map.data(), "test", folder);
+  const app = fastify().setValidatorCompiler(validatorCompiler).setErrorHandler(sendError);
+  await app.register(fuelRoutes, { region: { folder } });
+
+  expect((await app.inject("/fuel?bbox=-1,-1,9,1")).json()).toHaveLength(MAX_FUEL_STATIONS);
+  const refusal = await app.inject("/fuel?bbox=-1,-1,9,2");
+  expect([refusal.statusCode, refusal.json().error]).toEqual([422, "tooManyStations"]);
 });

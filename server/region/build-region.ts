@@ -1,6 +1,6 @@
 import { writeStations } from "../fuel/stations";
 import { OperatorError } from "../operator-error";
-import { buildGraphs } from "../routing/build-graphs";
+import { buildGraphs, hasGraphs } from "../routing/build-graphs";
 import { readNetwork } from "../routing/network";
 import { loadValhalla } from "../routing/valhalla";
 import { writePlaces } from "../search/places";
@@ -38,10 +38,10 @@ export function buildRegion(dataDir: string, source: RegionSource, progress: Pro
   });
 }
 
-/** The region to serve: the one that was added, else the valley, which is generated on first use. */
+/** The region to serve: the one that was added, else the valley, which is generated on first use and when Valhalla arrives. */
 export async function openRegion(dataDir: string, progress: Progress): Promise<Region> {
   const stored = await readRegion(dataDir);
-  if (stored) return stored;
+  if (stored && (!stored.madeUp || hasGraphs(stored.folder) || !loadValhalla())) return stored;
   progress("No region has been added, so a made-up valley is being generated.");
   return buildRegion(dataDir, { name: "Made-up valley", madeUp: true, ...generateValley() }, () => {});
 }

@@ -1,5 +1,5 @@
 import { execFile } from "node:child_process";
-import { createWriteStream } from "node:fs";
+import { createWriteStream, existsSync } from "node:fs";
 import { mkdir, rm } from "node:fs/promises";
 import { join } from "node:path";
 import { pipeline } from "node:stream/promises";
@@ -15,6 +15,10 @@ import { valhallaConfig } from "./valhalla-config";
 
 export function graphFolder(regionFolder: string, profile: RouteProfile): string {
   return join(regionFolder, "routing", profile);
+}
+
+export function hasGraphs(regionFolder: string): boolean {
+  return existsSync(graphFolder(regionFolder, "fastest"));
 }
 
 async function buildGraph(valhalla: Valhalla, network: Network, profile: RouteProfile, folder: string): Promise<void> {

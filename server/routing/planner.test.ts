@@ -1,7 +1,8 @@
 import { mkdtempSync, rmSync } from "node:fs";
+import { stat } from "node:fs/promises";
 import { tmpdir } from "node:os";
 import { join } from "node:path";
-import { afterAll, beforeAll, describe, expect, test } from "vitest";
+import { afterAll, beforeAll, describe, expect, test, vi } from "vitest";
 
 import { ROUTE_PROFILES, type RouteProfile } from "@/lib/api/route";
 import { sketchOsm, type Spot } from "@test/support/osm-sketch";
@@ -141,6 +142,25 @@ describe.skipIf(!valhalla)("the route planner", () => {
     expect(dirtPct).toBeCloseTo(50, 0);
   });
 
+  test("long routes leave the main thread and a worker free for other calls", async () => {
+    let finished = 0;
+    const routes = Array.from({ length: 8 }, () => plan([0, LONG], [300_000, LONG], "balanced").then(() => finished++));
+    // Each needs a turn of the main thread and one of a worker, as a tile does.
+    for (let i = 0; i < 5; i++) await stat(folder);
+    expect(finished).toBeLessThan(routes.length / 2);
+    await Promise.all(routes);
+  });
+
+  test("a full queue refuses at once, plans all that it took, and then takes more", async () => {
+    const trip = () => plan([-100, 0], [1100, 0], "balanced");
+    const answers = Array.from({ length: 300 }, () => trip().catch((error) => error));
+    expect(await Promise.race(answers)).toMatchObject({ statusCode: 503, code: "routingBusy" });
+    const refused = (await Promise.all(answers)).filter(({ distanceM }) => !distanceM);
+    expect(new Set(refused.map(({ code }) => code))).toEqual(new Set(["routingBusy"]));
+    expect(answers.length - refused.length).toBeGreaterThanOrEqual(200);
+    expect((await trip()).distanceM).toBeCloseTo(1200, -1);
+  });
+
   test.each<[string, Spot, Spot]>([
     ["startOutsideData", [-50_000, 0], [0, 0]],
     ["endOutsideData", [0, 0], [-50_000, 0]],
@@ -153,4 +173,14 @@ describe.skipIf(!valhalla)("the route planner", () => {
   ])("refuses with %s from %j to %j", async (code, from, to) => {
     await expect(plan(from, to)).rejects.toMatchObject({ statusCode: 422, code });
   });
+});
+
+test("points over 2,000 km apart are refused before any search", async () => {
+  const search = vi.fn();
+  const request = { from: { lat: 0, lon: 0 }, to: { lat: 0, lon: 18.1 }, profile: "fastest" } as const;
+  await expect(createPlanner(search, [-1, -1, 20, 1])(request)).rejects.toMatchObject({
+    statusCode: 422,
+    code: "routeTooLong",
+  });
+  expect(search).not.toHaveBeenCalled();
 });

@@ -1,10 +1,9 @@
-import { existsSync } from "node:fs";
 import type { FastifyPluginAsyncZod } from "fastify-type-provider-zod";
 
 import { routeRequestSchema } from "@/lib/api/route";
 
 import type { Region } from "../region/region-store";
-import { graphFolder } from "./build-graphs";
+import { graphFolder, hasGraphs } from "./build-graphs";
 import { createPlanner, type Planner, refusal } from "./planner";
 import { loadValhalla } from "./valhalla";
 
@@ -12,19 +11,15 @@ import { loadValhalla } from "./valhalla";
 const ROUTES_PER_MINUTE = 600;
 
 function openPlanner({ folder, bounds }: Region): Planner {
-  const valhalla = existsSync(graphFolder(folder, "fastest")) ? loadValhalla() : null;
-  if (!valhalla) throw refusal("routingUnavailable");
-  return createPlanner((profile) => valhalla.actorFor(graphFolder(folder, profile)), bounds);
+  const valhalla = hasGraphs(folder) ? loadValhalla() : null;
+  if (valhalla) return createPlanner((profile) => valhalla.actorFor(graphFolder(folder, profile)), bounds);
+  const unavailable = refusal("routingUnavailable");
+  console.error(unavailable.message);
+  return () => Promise.reject(unavailable);
 }
 
 export const routingRoutes: FastifyPluginAsyncZod<{ region: Region }> = async (app, { region }) => {
-  let planner: Planner | undefined;
-  app.post(
-    "/route",
-    { schema: { body: routeRequestSchema }, config: { rateLimit: { max: ROUTES_PER_MINUTE } } },
-    ({ body }) => {
-      planner ??= openPlanner(region);
-      return planner(body);
-    },
-  );
+  const planner = openPlanner(region);
+  const options = { schema: { body: routeRequestSchema }, config: { rateLimit: { max: ROUTES_PER_MINUTE } } };
+  app.post("/route", options, ({ body }) => planner(body));
 };
