@@ -28,7 +28,6 @@ export function useHoldToTalk(): PressableProps {
     accessibilityHint: t("live.talk.hint"),
     // Neither a scrolling list nor a browser's long-press menu may take the touch away.
     cancelable: false,
-    onLongPress: () => {},
     pressRetentionOffset: WANDER_DP,
     onPressIn() {
       touchEndsAt.current = Infinity;

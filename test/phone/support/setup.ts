@@ -1,3 +1,7 @@
+import { installFakeSocket } from "../fakes/web-socket";
+
+beforeEach(installFakeSocket);
+
 jest.mock("react-native/Libraries/AppState/AppState", () => jest.requireActual("../fakes/app-state"));
 jest.mock("react-native/Libraries/Vibration/Vibration", () => jest.requireActual("../fakes/vibration"));
 jest.mock("../../../node_modules/expo-linking/build/ExpoLinking", () => jest.requireActual("../fakes/linking-module"));
