@@ -1,10 +1,13 @@
-import { type Course, passesNear } from "@/lib/follow/course";
+import type { Steps } from "@/lib/async/steps";
+import { type Course, courseSteps, passesNear } from "@/lib/follow/course";
+import type { Polyline } from "@/types/geo";
 import type { Waypoint } from "@/types/library";
 import type { FollowProgress, WaypointAhead } from "@/types/ride";
 
-/** Widest first. The narrowest that still finds the line tells which of several switchbacks a waypoint is on. */
-const REACHES_M = [50, 25, 12, 6];
+/** The narrowest that finds the line tells which of several switchbacks a waypoint is on. */
+const REACHES_M = [6, 12, 25, 50];
 const SHOWN_AHEAD = 3;
+const WAYPOINTS_PER_STEP = 200;
 
 const known = new WeakMap<Course, WeakMap<Waypoint, number[]>>();
 
@@ -17,12 +20,21 @@ export function passesOf(waypoint: Waypoint, course: Course): number[] {
 
   passes = [];
   for (const reachM of REACHES_M) {
-    const nearer = passesNear(course, waypoint, reachM);
-    if (nearer.length === 0) break;
-    passes = nearer;
+    passes = passesNear(course, waypoint, reachM);
+    if (passes.length > 0) break;
   }
   ofCourse.set(waypoint, passes);
   return passes;
+}
+
+/** Builds a course and finds the waypoints on it, which the first fix would otherwise do in one block. */
+export function* courseWithPasses(line: Polyline, waypoints: readonly Waypoint[]): Steps<Course> {
+  const course = yield* courseSteps(line, false);
+  for (const [i, waypoint] of waypoints.entries()) {
+    if (i % WAYPOINTS_PER_STEP === 0) yield;
+    passesOf(waypoint, course);
+  }
+  return course;
 }
 
 interface Milestone {

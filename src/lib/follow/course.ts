@@ -1,3 +1,4 @@
+import { runAtOnce, type Steps } from "@/lib/async/steps";
 import { distancesAlong } from "@/lib/geo/polyline";
 import type { LatLon, Polyline } from "@/types/geo";
 
@@ -31,16 +32,19 @@ function reverseLine(line: Polyline): Polyline {
 }
 
 /** The line holds at least one point. */
-export function buildCourse(source: Polyline, reversed: boolean): Course {
+export function* courseSteps(source: Polyline, reversed: boolean): Steps<Course> {
   const line = reversed ? reverseLine(source) : source;
   const alongM = distancesAlong(line);
-  const legs = legsOf(line, alongM);
-  const inOrder = buildLegTree(
+  const legs = yield* legsOf(line, alongM);
+  const inOrder = yield* buildLegTree(
     legs,
     legs.from.map((_, leg) => leg),
   );
-  return { line, alongM, lengthM: alongM[alongM.length - 1], legs, inOrder, byPlace: treeByPlace(legs, inOrder) };
+  const byPlace = yield* treeByPlace(legs, inOrder);
+  return { line, alongM, lengthM: alongM[alongM.length - 1], legs, inOrder, byPlace };
 }
+
+export const buildCourse = (source: Polyline, reversed: boolean): Course => runAtOnce(courseSteps(source, reversed));
 
 /** How many of the ascending `values` are under `limit`. */
 function countUnder(values: ArrayLike<number>, limit: number): number {
@@ -74,7 +78,8 @@ function walk(
   const reach2 = reachM * reachM;
   const lastChild = step > 0 ? 1 : 0;
   if (start < 0 || start >= count) return;
-  for (let node = firstLeaf + Math.floor(start / LEGS_PER_LEAF); ; node += step) {
+  // A walk of the whole course starts at the root, and so need not climb to it.
+  for (let node = start === 0 && step > 0 ? 1 : firstLeaf + Math.floor(start / LEGS_PER_LEAF); ; node += step) {
     while (squaredToBox(boxes, node, spot) <= reach2) {
       if (node < firstLeaf) {
         node = 2 * node + 1 - lastChild;

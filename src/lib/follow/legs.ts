@@ -1,5 +1,6 @@
 import { earthRadius } from "@turf/helpers";
 
+import type { Steps } from "@/lib/async/steps";
 import { segmentRanges } from "@/lib/geo/polyline";
 import { RADIANS_PER_DEGREE, wrapDegrees } from "@/lib/geo/sphere";
 import type { LatLon, Polyline } from "@/types/geo";
@@ -22,6 +23,7 @@ const LONGEST_MERGED_M = 20;
 /** A longer leg would tunnel under the ground, so it is split, unless that makes too many. */
 const LONGEST_LEG_M = 500;
 const MOST_SPLITS = 50_000;
+const POINTS_PER_STEP = 10_000;
 
 export function spotOf({ lat, lon }: LatLon): Spot {
   const fromAxisM = earthRadius * Math.cos(lat * RADIANS_PER_DEGREE);
@@ -46,7 +48,7 @@ export function placeBetween({ lat, lon }: Polyline, i: number, share: number): 
 }
 
 /** A gap between segments gets no leg, and a segment of one point gets a leg of no length. */
-export function legsOf(line: Polyline, pointAlongM: Float64Array): Legs {
+export function* legsOf(line: Polyline, pointAlongM: Float64Array): Steps<Legs> {
   const longestM = Math.max(LONGEST_LEG_M, pointAlongM[pointAlongM.length - 1] / MOST_SPLITS);
   const capacity = pointAlongM.length + line.segmentStarts.length + MOST_SPLITS;
   const [x, y, z, alongM] = Array.from({ length: 4 }, () => new Float64Array(capacity));
@@ -80,6 +82,7 @@ export function legsOf(line: Polyline, pointAlongM: Float64Array): Legs {
         addCorner(spotOf(placeBetween(line, i - 1, piece / pieces)), heldM + (stepM * piece) / pieces);
       }
       held = spot;
+      if (i % POINTS_PER_STEP === 0) yield;
     }
     addCorner(held, pointAlongM[end - 1]);
   }

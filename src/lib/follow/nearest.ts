@@ -1,5 +1,7 @@
 import FlatQueue from "flatqueue";
 
+import type { Steps } from "@/lib/async/steps";
+
 import { buildLegTree, LEGS_PER_LEAF, type LegTree, squaredToBox } from "./leg-tree";
 import { alongLegM, type Legs, overGroundM, shareOnLeg, type Spot, squaredToLeg } from "./legs";
 
@@ -29,8 +31,8 @@ function spreadBits(value: number): number {
   return (value | (value << 1)) & 0x55555555;
 }
 
-/** Groups legs by where they lie (along a Z-order curve), so that the laps of a circuit share their boxes. */
-export function treeByPlace(legs: Legs, inOrder: LegTree): LegTree {
+/** For each leg, its place along a Z-order curve and its own number, as one value to sort by. */
+function placeKeys(legs: Legs, inOrder: LegTree): Float64Array {
   const [wide, deep] = [legs.x, legs.y, legs.z]
     .map((values, axis) => {
       const low = inOrder.boxes[6 + 2 * axis];
@@ -45,7 +47,15 @@ export function treeByPlace(legs: Legs, inOrder: LegTree): LegTree {
     const row = ((deep.values[a] + deep.values[a + 1]) / 2 - deep.low) * cellsPerM;
     keys[leg] = (2 * spreadBits(column) + spreadBits(row)) * MOST_LEGS + leg;
   }
-  return buildLegTree(legs, new Uint32Array(keys.sort().map((key) => key % MOST_LEGS)));
+  return keys;
+}
+
+/** Groups legs by where they lie, so that the laps of a circuit share their boxes. */
+export function* treeByPlace(legs: Legs, inOrder: LegTree): Steps<LegTree> {
+  yield;
+  const keys = placeKeys(legs, inOrder);
+  yield;
+  return yield* buildLegTree(legs, new Uint32Array(keys.sort().map((key) => key % MOST_LEGS)));
 }
 
 /** The nearest place of all, however far. It dives to a leaf from the nearest box not yet opened, until none is worth it. */
