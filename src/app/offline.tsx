@@ -1,9 +1,9 @@
+import { useLocalSearchParams } from "expo-router";
 import type { ReactElement } from "react";
-import { useTranslation } from "react-i18next";
 
-import { Screen } from "@/components/ui/screen";
+import { OfflineScreen } from "@/components/offline/offline-screen";
 
 export default function OfflineRoute(): ReactElement {
-  const { t } = useTranslation();
-  return <Screen back title={t("offline.title")} />;
+  const { trailId } = useLocalSearchParams<{ trailId?: string }>();
+  return <OfflineScreen trailId={trailId} />;
 }

@@ -12,6 +12,7 @@ import { translator } from "@/i18n/translator";
 import { receiveNotices } from "@/services/notifier";
 import { followConnection } from "@/store/network-store";
 import { showToast } from "@/store/toast-store";
+import { runDownloads } from "@/tasks/offline-downloads";
 import { receiveSentFiles } from "@/tasks/open-in";
 
 import { ServerData } from "./server-data";
@@ -27,6 +28,7 @@ export function AppShell({ children }: PropsWithChildren): ReactElement {
 
   useEffect(() => receiveNotices(showToast), []);
   useEffect(() => followConnection(), []);
+  useEffect(() => runDownloads(), []);
   useEffect(() => receiveSentFiles(() => router.navigate("/library")), []);
   // The window shows behind the keyboard and between screens, and must not flash white at night.
   useEffect(() => void setBackgroundColorAsync(background), [background]);

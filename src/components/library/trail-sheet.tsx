@@ -43,6 +43,11 @@ export function TrailSheet({ trail, onClose }: { trail: Trail; onClose(): void }
     if (!trail.visible) await updateTrail(trailId, { visible: true });
   }
 
+  function download(): void {
+    onClose();
+    router.push({ pathname: "/offline", params: { trailId: trail.id } });
+  }
+
   if (step === "delete") return <DeleteTrailSheet trail={trail} onClose={back} />;
   if (step === "rename") {
     return <RenameSheet name={trail.name} rename={(name) => updateTrail(trail.id, { name })} onClose={back} />;
@@ -84,6 +89,7 @@ export function TrailSheet({ trail, onClose }: { trail: Trail; onClose(): void }
         onExport={() => exportTrail(trail)}
         onDelete={() => setStep("delete")}
       />
+      <Button kind="plain" icon="cloud-download-outline" label={t("planning.route.download")} onPress={download} />
       {trail.kind === "route" && trail.plan && <SavedPlan plan={trail.plan} />}
       {trail.notes !== "" && <AppText tone="muted">{trail.notes}</AppText>}
       {trail.sourceFile && <FileAlertsRow file={trail.sourceFile} />}

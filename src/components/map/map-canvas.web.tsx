@@ -1,15 +1,16 @@
 import "maplibre-gl/dist/maplibre-gl.css";
 
 import { Asset } from "expo-asset";
-import { Map as GlMap, setWorkerUrl } from "maplibre-gl";
+import { addProtocol, Map as GlMap, setWorkerUrl } from "maplibre-gl";
 import { type ReactElement, useEffect, useEffectEvent, useImperativeHandle, useRef, useState } from "react";
 
 import type { CameraMove } from "@/lib/map/camera";
 
-import { StyledMap, watchLongPress } from "./browser-map";
+import { loadStored, preferStored, STORED_PROTOCOL, StyledMap, watchLongPress } from "./browser-map";
 import { MAP_IMAGES, type MapCamera, type MapCanvasProps, MAX_ZOOM, WHOLE_WORLD } from "./map-parts";
 
 setWorkerUrl("/maplibre/maplibre-gl-worker.mjs");
+addProtocol(STORED_PROTOCOL, loadStored);
 
 const FILL = { position: "absolute", inset: 0, isolation: "isolate" } as const;
 
@@ -49,6 +50,7 @@ export function MapCanvas(props: MapCanvasProps): ReactElement {
       dragRotate: false,
       touchPitch: false,
       fadeDuration: 0,
+      transformRequest: preferStored,
     });
     glMap.current = map;
     map.touchZoomRotate.disableRotation();

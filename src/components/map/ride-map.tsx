@@ -3,8 +3,9 @@ import { useTranslation } from "react-i18next";
 
 import { useBaseStyle } from "@/hooks/queries/use-base-style";
 import { useInView } from "@/hooks/use-in-view";
+import { useMapReach } from "@/hooks/use-map-reach";
 import { useNight } from "@/hooks/use-palette";
-import { underOverlays } from "@/lib/map/base-style";
+import { underOverlays, withoutBounds } from "@/lib/map/base-style";
 import { plainBaseStyle } from "@/lib/map/layers";
 import { dropPin, moveFocus, noteZoom, releaseCamera } from "@/store/map-store";
 import { MAP_COLOURS } from "@/theme/map-colours";
@@ -18,7 +19,8 @@ export function RideMap(): ReactElement {
   const { t } = useTranslation();
   const colours = MAP_COLOURS[useNight() ? "night" : "day"];
   const { style } = useBaseStyle();
-  const drawnStyle = useMemo(() => style && underOverlays(style), [style]);
+  const bounded = useMapReach(style) !== null;
+  const drawnStyle = useMemo(() => style && underOverlays(bounded ? style : withoutBounds(style)), [style, bounded]);
   const baseStyle = useMemo(() => drawnStyle ?? plainBaseStyle(colours), [drawnStyle, colours]);
   const inView = useInView();
   const [camera, setCamera] = useState<MapCamera | null>(null);

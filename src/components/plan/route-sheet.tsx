@@ -69,7 +69,7 @@ function RoutePlanner({ pin }: { pin: Pin }): ReactElement | null {
   const planning = usePlannedRoute(pin);
   const { route, finding, hindrance } = planning;
   const fuel = useFuelPlan(route);
-  const { saved, save, navigate } = useRouteActions(route, fuel.plan, pin.name);
+  const { saved, save, navigate, download } = useRouteActions(route, fuel.plan, pin.name);
   const waiting = finding || fuel.status === "looking";
   const startHere = (): void => makeStart({ lat: pin.lat, lon: pin.lon });
   const needsStart = !route && (hindrance === "noPosition" || hindrance === "outside");
@@ -110,6 +110,15 @@ function RoutePlanner({ pin }: { pin: Pin }): ReactElement | null {
               </AppText>
             )}
             <View className="flex-row flex-wrap gap-2">
+              {route && (
+                <Button
+                  kind="plain"
+                  className="grow"
+                  label={t("planning.route.download")}
+                  disabled={waiting}
+                  onPress={download}
+                />
+              )}
               {hindrance !== "noServer" && !needsStart && (
                 <Button kind="plain" className="grow" label={t("planning.route.startHere")} onPress={startHere} />
               )}

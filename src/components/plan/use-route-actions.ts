@@ -1,3 +1,4 @@
+import { router } from "expo-router";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
@@ -16,6 +17,7 @@ interface RouteActions {
   saved: boolean;
   save(): Promise<void>;
   navigate(): Promise<void>;
+  download(): Promise<void>;
 }
 
 /** The follower and the corridor both work from the Library, so each action saves the route first. */
@@ -50,5 +52,6 @@ export function useRouteActions(route: PlannedRoute | null, fuel: FuelPlan, plac
       endPlanning();
       return follow(trailId);
     }),
+    download: onceSaved((trailId) => router.push({ pathname: "/offline", params: { trailId } })),
   };
 }

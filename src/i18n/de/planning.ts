@@ -67,6 +67,7 @@ export const planning = {
     navigate: "Navigieren",
     saved: "Gespeichert",
     savedNotice: "In der Bibliothek unter Routen gespeichert",
+    download: "Korridor laden",
     nameTo: "Route nach {{place}}",
     nameByProfile: "Route {{profile}}, {{distance}}",
     planned: "Geplant am {{date}}",

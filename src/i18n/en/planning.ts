@@ -63,6 +63,7 @@ export const planning = {
     navigate: "Navigate",
     saved: "Saved",
     savedNotice: "Saved in the Library, under Routes",
+    download: "Download corridor",
     nameTo: "Route to {{place}}",
     nameByProfile: "{{profile}} route, {{distance}}",
     planned: "Planned {{date}}",

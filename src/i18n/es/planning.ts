@@ -67,6 +67,7 @@ export const planning = {
     navigate: "Navegar",
     saved: "Guardada",
     savedNotice: "Guardada en la Biblioteca, en Rutas",
+    download: "Descargar corredor",
     nameTo: "Ruta a {{place}}",
     nameByProfile: "Ruta {{profile}}, {{distance}}",
     planned: "Planificada el {{date}}",

@@ -67,6 +67,7 @@ export const planning = {
     navigate: "Naviguer",
     saved: "Enregistré",
     savedNotice: "Enregistré dans la Bibliothèque, sous Itinéraires",
+    download: "Télécharger le couloir",
     nameTo: "Itinéraire vers {{place}}",
     nameByProfile: "Itinéraire {{profile}}, {{distance}}",
     planned: "Planifié le {{date}}",

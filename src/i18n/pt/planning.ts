@@ -67,6 +67,7 @@ export const planning = {
     navigate: "Navegar",
     saved: "Salva",
     savedNotice: "Salva na Biblioteca, em Rotas",
+    download: "Baixar corredor",
     nameTo: "Rota para {{place}}",
     nameByProfile: "Rota {{profile}}, {{distance}}",
     planned: "Planejada em {{date}}",

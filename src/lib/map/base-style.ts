@@ -18,6 +18,15 @@ export function underOverlays({ sources, layers, terrain, ...style }: StyleSpeci
   };
 }
 
+/** Lets the map ask for tiles anywhere. */
+export function withoutBounds(style: StyleSpecification): StyleSpecification {
+  const sources = Object.entries(style.sources).map(([id, source]) => [
+    id,
+    Object.fromEntries(Object.entries(source).filter(([key]) => key !== "bounds")),
+  ]);
+  return { ...style, sources: Object.fromEntries(sources) };
+}
+
 /** Each source's credit once, as plain text. */
 export function creditsOf({ sources }: StyleSpecification): string {
   const credits = Object.values(sources).map((source) =>

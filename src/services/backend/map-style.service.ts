@@ -21,10 +21,19 @@ const PROVIDER_URLS = {
   satellite: process.env.EXPO_PUBLIC_SATELLITE_STYLE_URL,
 };
 
-const creditSchema = z.looseObject({ attribution: z.string().optional() });
+const tileJsonSchema = z
+  .object({
+    attribution: z.string(),
+    tiles: z.array(z.string()),
+    scheme: z.string(),
+    minzoom: z.number(),
+    maxzoom: z.number(),
+    bounds: z.array(z.number()),
+  })
+  .partial();
 const styleSchema = z.looseObject({
   version: z.literal(8),
-  sources: z.record(z.string(), creditSchema.extend({ url: z.string().optional() })),
+  sources: z.record(z.string(), z.looseObject({ attribution: z.string().optional(), url: z.string().optional() })),
   layers: z.array(z.looseObject({ id: z.string() })).min(1),
 });
 const keptSchema = z.object({ version: z.literal(FORMAT_VERSION), url: z.string(), style: styleSchema });
@@ -48,12 +57,18 @@ export function styleUrl(style: BaseMap, night: boolean): string | null {
 
 async function fetchStyle(url: string): Promise<StyleSpecification> {
   const style = readReply(styleSchema, await anyHost.get(url));
-  // A provider's credit is often only in the TileJSON that its source points to.
-  for (const source of Object.values(style.sources)) {
-    if (source.attribution !== undefined || !source.url?.startsWith("http")) continue;
-    source.attribution = readReply(creditSchema, await anyHost.get(source.url)).attribution;
+  // A provider's credit, zooms and tile addresses are often only in the TileJSON that its source points to.
+  for (const [id, { url: described, ...source }] of Object.entries(style.sources)) {
+    if (!described?.startsWith("http") || source.type === "image") continue;
+    const tileJson = readReply(tileJsonSchema, await anyHost.get(described));
+    style.sources[id] = { ...tileJson, ...source, ...(!tileJson.tiles && { url: described }) };
   }
   return style as StyleSpecification;
+}
+
+/** False for a 404. Rejects when the host can't be reached. */
+export async function tileExists(url: string, signal: AbortSignal): Promise<boolean> {
+  return (await anyHost.head(url, { signal, validateStatus: (status) => status < 500 })).status !== 404;
 }
 
 /** The last good copy, with no call. Null when there is none that can be read. */

@@ -15,3 +15,15 @@ export const GeoJSONSource = part("maplibre-source");
 export const Layer = part("maplibre-layer");
 export const Images = part("maplibre-images");
 export const Marker = part("maplibre-marker");
+
+// The library's own JavaScript runs, over a fake of its native module.
+jest.mock(
+  "../../../node_modules/@maplibre/maplibre-react-native/lib/commonjs/modules/offline/NativeOfflineModule",
+  () => ({
+    __esModule: true,
+    default: jest.requireActual("./maplibre-offline").nativeOfflineModule,
+  }),
+);
+export const { OfflineManager } = jest.requireActual(
+  "../../../node_modules/@maplibre/maplibre-react-native/lib/commonjs/modules/offline/OfflineManager",
+);
