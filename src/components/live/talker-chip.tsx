@@ -8,13 +8,13 @@ import { FIXED_COLORS } from "@/theme/palette";
 
 import { useTalkStatus } from "./use-talk-status";
 
-/** Floats over the map's foot row, clear of a thumb and of the side buttons, and moves nothing. */
+/** Floats over the map's foot row, clear of a thumb and of the rider's arrow, and moves nothing. */
 export function TalkerChip(): ReactElement | null {
   const status = useTalkStatus();
   if (!status) return null;
   return (
-    <View pointerEvents="none" className="absolute bottom-16 left-0 right-16 flex-row">
-      <MapChip className="shrink flex-row items-center gap-2 px-3 py-1.5">
+    <View pointerEvents="none" className="absolute bottom-16 left-0 w-[45%] flex-row">
+      <MapChip className="shrink flex-row items-center gap-1.5 px-2 py-1.5">
         <Icon name="radio" size={18} color={FIXED_COLORS.gold} />
         <AppText variant="label" tone="onDark" numberOfLines={2} className="shrink">
           {status}

@@ -108,10 +108,10 @@ export function RideOverlay(): ReactElement {
         <SideButtons heightDp={alerting ? 0 : (clear?.height || Infinity) - FOOT_ROW_DP} />
         {!planning && (
           <View pointerEvents="box-none" className="flex-row gap-2">
+            <MapTalkButton />
             {!previewing && ridingUnrecorded && (
               <RoundButton look="map" active icon="radio-button-on" label={t("ride.record.start")} onPress={record} />
             )}
-            <MapTalkButton />
             <View pointerEvents="none" className="flex-1" />
             {!previewing && <VoiceButton />}
             {!previewing && <MarkHereButton />}
