@@ -24,6 +24,21 @@ async function followMesa() {
 
 beforeEach(() => phone.reset());
 
+test("a fix renders the figures and the rider, and leaves the rest of the screen alone", async () => {
+  const app = await followMesa();
+  await app.press("Record");
+  for (const step of [1, 2, 3]) await rideTo(app, step);
+  // An element has new props only when what holds it has rendered.
+  const before = new Map(app.screen.UNSAFE_root.findAll(() => true).map((element) => [element, element.props]));
+  await rideTo(app, 4);
+  const rendered = app.screen.UNSAFE_root.findAll((element) => element.props !== before.get(element));
+
+  expect(rendered.length).toBeGreaterThan(0);
+  expect(rendered.length / before.size).toBeLessThan(1 / 3);
+  expect(rendered.includes(app.screen.getByTestId("maplibre-map"))).toBe(false);
+  expect(rendered.includes(app.screen.getByLabelText("Add a waypoint here"))).toBe(false);
+});
+
 describe("the native map", () => {
   test("is sent only the rider and the ends of the lines on a fix", async () => {
     const app = await followMesa();
