@@ -11,7 +11,7 @@ import { readElevation } from "./read-elevation";
 import { readPbf } from "./read-pbf";
 import { inScratchFolder, sweepUnfinishedRegions } from "./region-store";
 
-const USAGE = "Usage: region FILE_OR_URL [--elevation FILE…]";
+export const REGION_USAGE = "region FILE_OR_URL [--elevation FILE…]";
 
 const isUrl = (source: string): boolean => /^https?:\/\//i.test(source) && URL.canParse(source);
 
@@ -19,7 +19,7 @@ function readArguments(args: string[]): { source: string; elevationFiles: string
   const [source, flag, ...rest] = args.flatMap((arg) => arg.split(/(?<=^--elevation)=/));
   const elevationFiles = rest.filter((arg) => arg !== "--elevation");
   const wellFormed = flag === undefined || (flag === "--elevation" && elevationFiles.length > 0);
-  if (!source || source.startsWith("-") || !wellFormed) throw new OperatorError(USAGE);
+  if (!source || source.startsWith("-") || !wellFormed) throw new OperatorError(`Usage: ${REGION_USAGE}`);
   for (const file of isUrl(source) ? elevationFiles : [source, ...elevationFiles]) {
     if (!existsSync(file) || !statSync(file).isFile()) throw new OperatorError(`There is no file at ${file}.`);
   }

@@ -18,11 +18,16 @@ export interface TestServer {
   stop(signal?: NodeJS.Signals): Promise<number | null>;
 }
 
-/** Runs one of the server's entries as its npm script does, with none of the developer's own settings. */
+/** Runs one of the server's entries as its npm script does. */
 export function spawnEntry(entry: string, args: string[], env: Record<string, string>) {
+  return spawnNode(["--import", "tsx", entry, ...args], inPackage(), env);
+}
+
+/** Runs Node with none of the developer's own settings. */
+export function spawnNode(args: string[], cwd: string, env: Record<string, string>) {
   const system = Object.entries(process.env).filter(([name]) => /^(PATH|HOME|TMPDIR|SystemRoot)$/i.test(name));
-  const child = spawn(process.execPath, ["--import", "tsx", entry, ...args], {
-    cwd: inPackage(),
+  const child = spawn(process.execPath, args, {
+    cwd,
     env: { ...Object.fromEntries(system), ...env } as never,
     stdio: ["ignore", "pipe", "pipe"],
   });
