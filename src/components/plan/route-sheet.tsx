@@ -109,18 +109,23 @@ function RoutePlanner({ pin }: { pin: Pin }): ReactElement | null {
                 {t("planning.route.caution")}
               </AppText>
             )}
-            <View className="flex-row flex-wrap gap-2">
+            <View className="flex-row gap-2">
               {route && (
                 <Button
                   kind="plain"
-                  className="grow"
+                  className="shrink grow"
                   label={t("planning.route.download")}
                   disabled={waiting}
                   onPress={download}
                 />
               )}
               {hindrance !== "noServer" && !needsStart && (
-                <Button kind="plain" className="grow" label={t("planning.route.startHere")} onPress={startHere} />
+                <Button
+                  kind="plain"
+                  className="shrink grow"
+                  label={t("planning.route.startHere")}
+                  onPress={startHere}
+                />
               )}
             </View>
           </View>

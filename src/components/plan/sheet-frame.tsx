@@ -9,8 +9,8 @@ import { endPlanning, setSheetHeight } from "@/store/plan-store";
 import { FLOATING_SHADOW } from "@/theme/metrics";
 
 /** Pulled down, the sheet keeps its heading, the profiles and the figures. */
-const HEIGHTS_DP = [180, 384];
-const MOST_OF_SCREEN = 0.62;
+const HEIGHTS_DP = [180, 404];
+const MOST_OF_SCREEN = 0.64;
 const WIDEST_DP = 576;
 
 function closeOnBack(): (() => void) | undefined {
