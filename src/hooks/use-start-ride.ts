@@ -17,7 +17,9 @@ interface RideStarters {
 
 /** A rider who is under way has seen the ride check, and should not have to read it again. */
 function underWay(): boolean {
-  return useRideStore.getState().feed === "background";
+  // Not whether location runs yet: the ride's buttons show before it does.
+  const { live, recording, alertsOnly, feed } = useRideStore.getState();
+  return Boolean(live.followed || recording || alertsOnly) && feed !== "failed";
 }
 
 /** Opens the ride check, unless location is allowed and `skipsCheck` holds. */

@@ -91,6 +91,8 @@ describe.each(Object.keys(DAMAGE))("when it is %s", (damage) => {
     reset();
     const spoilt = spoil(place, damage);
     const app = await restart();
+    // Points are read only when their trail is opened.
+    await app.attempt(app.loadLine(MORNING));
     expect(without(await heldBy(app), costs)).toEqual(without(expected, costs));
     expect(app.told.join("\n")).toMatch(words);
 

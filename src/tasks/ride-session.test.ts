@@ -1,3 +1,4 @@
+import { setImmediate } from "node:timers/promises";
 import { expect, it } from "vitest";
 
 import { DAWN, hazardAt, TestRide } from "@test/support/test-ride";
@@ -58,6 +59,22 @@ it("raises an alert while an earlier write is still stuck", async () => {
   ride.disk.write = () => new Promise(() => {});
   for (const fix of ride.legTo([0, 250])) void ride.session.deliver([fix], fix.at);
   expect(ride.alerts).toEqual(["Ditch"]);
+});
+
+it("starts a recording at once on a disk that is slower than the fixes", async () => {
+  const ride = await TestRide.start([]);
+  const writes = [];
+  ride.disk.write = (...file) =>
+    new Promise((resolve) => writes.push(() => resolve(MemoryDisk.prototype.write.apply(ride.disk, file))));
+  async function twoFixesAndOneWrite() {
+    for (let i = 0; i < 2; i++) void ride.report(0, 0);
+    await setImmediate();
+    writes.shift()();
+  }
+  for (let i = 0; i < 20; i++) await twoFixesAndOneWrite();
+  void ride.session.record("ride", DAWN);
+  for (let i = 0; i < 4; i++) await twoFixesAndOneWrite();
+  expect(ride.session.state.recording?.status).toBe("recording");
 });
 
 it("keeps the recording when the ride's state file is damaged", async () => {

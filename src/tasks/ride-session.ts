@@ -25,6 +25,7 @@ export class RideSession {
   storageFailing = false;
   private log: RecordingLog | null;
   private written: RideState | null;
+  private waitingStore: Promise<void> | null = null;
   private readonly inTurn = createQueue();
 
   /** `onChange` hears of each change before anything is written, so that no alert waits on storage. */
@@ -111,7 +112,9 @@ export class RideSession {
 
   /** Resolves when the present state is on disk, or has failed to be. A failure is reported as an event. */
   store(): Promise<void> {
-    return this.inTurn(async () => {
+    // Only one waits: on a disk slower than the fixes, a write for each would hold up Record and Save ever longer.
+    return (this.waitingStore ??= this.inTurn(async () => {
+      this.waitingStore = null;
       const { state } = this;
       if (state === this.written) return;
       const results = await Promise.allSettled([this.log?.flush(), writeRideState(this.disk, state, this.log?.mark)]);
@@ -120,7 +123,7 @@ export class RideSession {
       if (failing === this.storageFailing) return;
       this.storageFailing = failing;
       this.onChange(failing ? [{ type: "storageFailed" }] : []);
-    });
+    }));
   }
 
   private take({ state, events }: RideStep): Promise<void> {

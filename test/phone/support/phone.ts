@@ -10,6 +10,7 @@ import { device, isAndroid, newDevice, newProcess, setAppState } from "../fakes/
 export type Position = LatLon & Partial<Fix>;
 
 const UNKNOWN = isAndroid ? 0 : -1;
+const APPROXIMATE_M = 2000;
 
 function nativeLocation(position: Position, defaultAt: number): LocationObject {
   const { lat, lon, at = defaultAt, accuracyM = 5, speedMps, headingDeg, altM = null } = position;
@@ -99,7 +100,8 @@ export const phone = {
   async deliver(positions: Position | Position[], { lateMs = 0 } = {}) {
     const locations = [positions].flat().map((each, index) => nativeLocation(each, Date.now() + 1000 * (index + 1)));
     jest.setSystemTime(Math.max(Date.now(), ...locations.map(({ timestamp }) => timestamp + lateMs)));
-    if (!device.servicesOn) return;
+    if (!device.servicesOn || device.permission === "denied") return;
+    if (!device.precise) for (const { coords } of locations) coords.accuracy = APPROXIMATE_M;
     device.lastLocation = locations[locations.length - 1];
     if (device.appState !== "background") {
       for (const watch of [...device.process.watches]) locations.forEach((location) => watch.onLocation(location));
@@ -113,6 +115,17 @@ export const phone = {
     for (const watch of [...device.process.watches]) watch.onError?.("Location unavailable");
     await runTasks({ data: null, error: { code: 0, message: "kCLErrorDomain error 0" } });
     await settle();
+  },
+
+  /** Takes location away in the phone's settings. Android ends the process for a permission; iOS tells the task. */
+  async revoke(what: "permission" | "precise" | "servicesOn") {
+    Object.assign(device, { [what]: what === "permission" ? "denied" : false });
+    if (isAndroid && what !== "servicesOn") phone.killApp();
+    if (!isAndroid && what !== "precise") await phone.deliverError();
+  },
+
+  grantLocation() {
+    Object.assign(device, { permission: "always", precise: true, servicesOn: true });
   },
 
   /** Ends the tone, clip or closing silence that is playing. */
