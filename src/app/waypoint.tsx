@@ -21,7 +21,7 @@ export default function WaypointRoute(): ReactElement {
   const waypoint = stored ?? fresh;
   const title = t(fresh ? "waypoints.editor.addTitle" : "waypoints.editor.editTitle");
 
-  if (waypoint) return <WaypointEditor key={waypoint.id} title={title} original={waypoint} />;
+  if (waypoint) return <WaypointEditor key={waypoint.id} title={title} original={waypoint} isNew={!stored} />;
   return (
     <Screen back title={title}>
       <EmptyState

@@ -37,6 +37,12 @@ export async function setMapWatched(on: boolean): Promise<void> {
   await feed.keepUp();
 }
 
+/** The track that a waypoint made now belongs to, and is exported with. */
+export async function trailUnderWay(): Promise<string | null> {
+  const { recording, following } = (await liveRide()).session.state;
+  return recording?.id ?? following?.trailId ?? null;
+}
+
 export async function dismissHazard(): Promise<void> {
   if (!dismissPreviewHazard()) (await liveRide()).dismissHazard();
 }

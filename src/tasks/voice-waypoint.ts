@@ -7,7 +7,7 @@ import { useRideStore } from "@/store/ride-store";
 import { useVoiceStore } from "@/store/voice-store";
 import type { LatLon } from "@/types/geo";
 
-import { liveRide } from "./live-ride";
+import { trailUnderWay } from "./ride-control";
 
 export const VOICE_NOTE_SEC = 15;
 
@@ -15,10 +15,8 @@ let recording: ClipRecording | null = null;
 
 /** Named by its time, which is all that tells one voice note from the next in a list. */
 async function savePosition({ lat, lon }: LatLon): Promise<string> {
-  const { state } = (await liveRide()).session;
   const name = new Date().toLocaleString(translator.language, { dateStyle: "medium", timeStyle: "short" });
-  const trackId = state.recording?.id ?? state.following?.trailId ?? null;
-  const waypoint = newWaypoint({ lat, lon, name, category: "voice", trackId });
+  const waypoint = newWaypoint({ lat, lon, name, category: "voice", trackId: await trailUnderWay() });
   await saveWaypoint(waypoint);
   return waypoint.id;
 }

@@ -1,4 +1,4 @@
-import type { ReactElement } from "react";
+import { type ReactElement, useEffect } from "react";
 import { useTranslation } from "react-i18next";
 import { useShallow } from "zustand/react/shallow";
 
@@ -10,7 +10,7 @@ import { writeQuantity } from "@/lib/units/format";
 import { travelLength } from "@/lib/units/quantity";
 import { askForBatteryExemption } from "@/services/battery";
 import { openAppSettings } from "@/services/location/access";
-import { useReadinessStore } from "@/store/readiness-store";
+import { mayLocate, readReadiness, useReadinessStore } from "@/store/readiness-store";
 import { shownRide, useRideStore } from "@/store/ride-store";
 
 import { Banner } from "./banner";
@@ -25,6 +25,27 @@ function OffTrackBanner(): ReactElement | null {
   if (offTrackM === undefined) return null;
   const distance = writeQuantity(travelLength(offTrackM, units));
   return <Banner look="alarm" icon="git-branch" title={t("ride.banner.offTrack", { distance })} />;
+}
+
+/** Blames the phone's settings where they are the cause, since waiting for GPS would not mend those. */
+function LostBanner(): ReactElement {
+  const { t } = useTranslation();
+  const { check } = useStartRide();
+  const cause = useReadinessStore(({ readiness }) => {
+    if (!readiness || !mayLocate(readiness)) return null;
+    return !readiness.servicesOn ? "services" : !readiness.precise ? "precise" : null;
+  });
+  // Android's quick settings switch location off with the app still on screen.
+  useEffect(() => void attempt(readReadiness()), []);
+
+  if (!cause) {
+    return <Banner look="alarm" icon="cloud-offline" title={t("ride.banner.lost")} body={t("ride.banner.lostBody")} />;
+  }
+  return (
+    <Banner look="alarm" icon="location" title={t(`ride.ready.${cause}.failed`)} body={t("ride.banner.refusedBody")}>
+      <PanelButton gold icon="build" caption={t("ride.fix")} onPress={check} />
+    </Banner>
+  );
 }
 
 function DelayedBanner(): ReactElement {
@@ -68,9 +89,7 @@ export function RideBanners(): ReactElement {
           <PanelButton gold icon="build" caption={t("ride.fix")} onPress={check} />
         </Banner>
       )}
-      {signal === "lost" && (
-        <Banner look="alarm" icon="cloud-offline" title={t("ride.banner.lost")} body={t("ride.banner.lostBody")} />
-      )}
+      {signal === "lost" && <LostBanner />}
       {signal === "weak" && (
         <Banner look="notice" icon="cellular" title={t("ride.banner.weak")} body={t("ride.banner.weakBody")} />
       )}

@@ -15,6 +15,7 @@ import { useUnits } from "@/hooks/use-units";
 import { UNITS_OF } from "@/lib/units/quantity";
 import { waypointEditSchema, waypointFields } from "@/lib/waypoint/waypoint-form";
 import { saveWaypointEdit } from "@/store/waypoint-edit";
+import { trailUnderWay } from "@/tasks/ride-control";
 import { playWaypointAlert } from "@/tasks/sound-check";
 import type { Waypoint } from "@/types/library";
 
@@ -22,7 +23,13 @@ import { CategoryGrid } from "./category-grid";
 import { PhotoField } from "./photo-field";
 import { RadiusField } from "./radius-field";
 
-export function WaypointEditor({ title, original }: { title: string; original: Waypoint }): ReactElement {
+interface WaypointEditorProps {
+  title: string;
+  original: Waypoint;
+  isNew: boolean;
+}
+
+export function WaypointEditor({ title, original, isNew }: WaypointEditorProps): ReactElement {
   const { t } = useTranslation();
   const units = useUnits();
   const { control, handleSubmit, formState } = useForm({
@@ -33,7 +40,8 @@ export function WaypointEditor({ title, original }: { title: string; original: W
   const allowLeaving = useLeaveGuard(formState.isDirty);
 
   const save = handleSubmit(async (edit) => {
-    if (!(await attempt(saveWaypointEdit(edit), t("common.saveFailed")))) return;
+    const waypoint = isNew ? { ...edit.waypoint, trackId: await trailUnderWay() } : edit.waypoint;
+    if (!(await attempt(saveWaypointEdit({ ...edit, waypoint }), t("common.saveFailed")))) return;
     allowLeaving();
     leaveScreen();
   });
