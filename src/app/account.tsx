@@ -1,9 +1,9 @@
 import { useLocalSearchParams } from "expo-router";
 import type { ReactElement } from "react";
 
-import { AccountScreen } from "@/components/account/account-screen";
+import { RiderAccount } from "@/components/account/rider-account";
 
 export default function AccountRoute(): ReactElement {
   const { next } = useLocalSearchParams<{ next?: string }>();
-  return <AccountScreen forGroup={next === "group"} />;
+  return <RiderAccount forGroup={next === "group"} />;
 }

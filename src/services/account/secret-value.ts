@@ -10,7 +10,7 @@ const FORMAT_VERSION = 1;
 const inTurn = createQueue();
 
 /** A versioned value in the keychain. A damaged one loads as null. Loading rejects only when the keychain does. */
-export function secretValue<Value>(key: string, schema: z.ZodType<Value>): StoredValue<Value> {
+export function secretValue<Value>(key: string, schema: z.ZodType<Value>): Pick<StoredValue<Value>, "load" | "save"> {
   const envelope = z.object({ version: z.literal(FORMAT_VERSION), value: schema });
   return {
     async load() {

@@ -17,7 +17,7 @@ import { SignIn } from "./sign-in";
 const backToGroup = (): void => router.dismissTo("/group");
 
 /** `forGroup` is a rider who came from the Group tab, and goes back there once signed in and named. */
-export function AccountScreen({ forGroup }: { forGroup: boolean }): ReactElement {
+export function RiderAccount({ forGroup }: { forGroup: boolean }): ReactElement {
   const { t } = useTranslation();
   const session = useAccountStore((account) => account.session);
   useAccountRefresh("name");
