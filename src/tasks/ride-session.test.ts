@@ -108,7 +108,7 @@ it("leaves nothing to restore after a recording has ended", async () => {
 it.each([
   ["its header is damaged", (text) => text.replace("recordingLog", "\0\0"), [], 20],
   ["its header is misspelt", (text) => text.replace("recordingLog", "recordingLag"), [], 20],
-  ["it is from a newer release", (text) => text.replace('"recordingLog":1', '"recordingLog":2'), ["log"], undefined],
+  ["it is from a newer release", (text) => text.replace('"recordingLog":2', '"recordingLog":3'), ["log"], undefined],
   ["it is all noise", (text) => "#".repeat(text.length), ["log"], undefined],
   ["it is cut in its header", (text) => text.slice(0, 9), ["log"], undefined],
 ])("keeps a log when %s, and restores what it can", async (_, spoil, unreadable, points) => {

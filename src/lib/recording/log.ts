@@ -11,8 +11,9 @@ export type { LogEntry };
 
 // The log is a header line, then a JSON array for each entry. A line that was cut short lacks its closing bracket, so
 // it never parses, and each line brings its own leading newline, so it cannot spoil the next.
-const VERSION = 1;
-const headerSchema = z.object({ recordingLog: z.literal(VERSION), id: z.string(), startedAt: z.number() });
+// Version 2 ends each array with a checksum, as text. A log that version 1 began can hold rows of both kinds.
+const VERSION = 2;
+const headerSchema = z.object({ recordingLog: z.literal([1, VERSION]), id: z.string(), startedAt: z.number() });
 
 type Unknown = number | null;
 type GaugeRow = [serial: number, elapsedSec: number, movingSec: number, maxSpeedMps: number, altM: Unknown];
@@ -51,9 +52,25 @@ function rowOf(entry: LogEntry): Row {
   return [...gauges, entry.segment, entry.lat, entry.lon, entry.altM, entry.at, entry.speedMps, entry.accuracyM];
 }
 
+const oneNumber = new Float64Array(1);
+const itsWords = new Int32Array(oneNumber.buffer);
+
+/** One changed digit would otherwise be a point far off the ride. What JSON can't carry counts as 0. */
+function checksumOf(row: readonly Unknown[]): string {
+  let sum = 0;
+  for (const value of row) {
+    oneNumber[0] = value && Number.isFinite(value) ? value : 0;
+    sum = (sum * 961 + itsWords[0] * 31 + itsWords[1]) | 0;
+  }
+  return (sum >>> 0).toString(36);
+}
+
 /** Safe to append after a torn line, and to append again after a write that failed. */
 export function encodeEntries(entries: readonly LogEntry[]): string {
-  return entries.map((entry) => `\n${JSON.stringify(rowOf(entry))}`).join("");
+  return entries
+    .map(rowOf)
+    .map((row) => `\n${JSON.stringify([...row, checksumOf(row)])}`)
+    .join("");
 }
 
 function parseLine(line: string): unknown {
@@ -64,8 +81,12 @@ function parseLine(line: string): unknown {
   }
 }
 
-function isRow(value: unknown): value is Row {
-  return Array.isArray(value) && (value.length === 5 || value.length === 12) && typeof value[0] === "number";
+/** Takes the checksum off the array. */
+function wholeRow(value: unknown): Row | null {
+  if (!Array.isArray(value) || typeof value[0] !== "number") return null;
+  const checksum: unknown = typeof value[value.length - 1] === "string" ? value.pop() : null;
+  if (value.length !== 5 && value.length !== 12) return null;
+  return checksum === null || checksum === checksumOf(value) ? (value as Row) : null;
 }
 
 /** The recording as it stood at its last whole entry, paused. Null when the log has no header. */
@@ -80,7 +101,8 @@ export function readLog(text: string): RestoredRecording | null {
   let last: Row = [0, 0, 0, 0, null];
   let segment = 0;
   let entryCount = 0;
-  for (const row of values.filter(isRow).sort((a, b) => a[0] - b[0])) {
+  const rows = values.map(wholeRow).filter((row) => row !== null);
+  for (const row of rows.sort((a, b) => a[0] - b[0])) {
     if (row[0] === last[0]) continue;
     last = row;
     entryCount++;

@@ -162,6 +162,17 @@ describe("the log", () => {
     }
   });
 
+  it("takes no wrong point from a line with any one bit flipped", () => {
+    const [first, line, last] = live.entries.slice(0, 3).map((entry) => encodeEntries([entry]));
+    const rightLines = [readLog(HEADER + first + line + last), readLog(HEADER + first + last)];
+    for (let at = 1; at < line.length; at++) {
+      for (let bit = 0; bit < 8; bit++) {
+        const flipped = line.slice(0, at) + String.fromCharCode(line.charCodeAt(at) ^ (1 << bit)) + line.slice(at + 1);
+        expect(rightLines).toContainEqual(readLog(HEADER + first + flipped + last));
+      }
+    }
+  });
+
   it("carries on in a new segment after a kill in mid-write", () => {
     const torn = HEADER + encodeEntries(record(fixes.slice(0, 50)).entries).slice(0, -9);
     const { recorder } = readLog(torn)!;
@@ -180,7 +191,7 @@ describe("the log", () => {
 
   it("restores a recording that has no point yet", () => expect(readLog(HEADER)!.recorder).toEqual(NEW_RECORDER));
 
-  it.each(["", HEADER.slice(0, -3), "\0\0\0", text.replace('"recordingLog":1', '"recordingLog":2')])(
+  it.each(["", HEADER.slice(0, -3), "\0\0\0", text.replace('"recordingLog":2', '"recordingLog":3')])(
     "finds nothing without its header (%#)",
     (bad) => {
       expect(readLog(bad)).toBeNull();
