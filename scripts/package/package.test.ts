@@ -1,5 +1,15 @@
 import { execFileSync, execSync } from "node:child_process";
-import { cpSync, existsSync, mkdirSync, mkdtempSync, readFileSync, rmSync, symlinkSync, writeFileSync } from "node:fs";
+import {
+  cpSync,
+  existsSync,
+  lstatSync,
+  mkdirSync,
+  mkdtempSync,
+  readFileSync,
+  rmSync,
+  symlinkSync,
+  writeFileSync,
+} from "node:fs";
 import { tmpdir } from "node:os";
 import { dirname, join } from "node:path";
 import { afterAll, beforeAll, expect, onTestFinished, test } from "vitest";
@@ -110,16 +120,40 @@ test.skipIf(!loadValhalla())("once Valhalla is installed, the same data folder g
   expect(route.body.dirtPct).toBeGreaterThan(0);
 });
 
-test("an install inside a checkout builds nothing", () => {
-  const env = { PATH: process.env.PATH, INIT_CWD: join(source, "server"), npm_command: "install" };
-  const prepare = (command: object) =>
-    execFileSync(process.execPath, [inPackage("scripts/prepare.mjs")], {
-      cwd: source,
-      env: { ...env, ...command },
-      stdio: "pipe",
-    });
+const prepare = (env: object) =>
+  execFileSync(process.execPath, [inPackage("scripts/prepare.mjs")], {
+    cwd: source,
+    env: { PATH: process.env.PATH, INIT_CWD: join(source, "server"), npm_command: "install", ...env },
+    stdio: "pipe",
+  });
+
+test("packing and installing from elsewhere build, and an install inside a checkout does not", () => {
   expect(prepare({})).toHaveLength(0);
   // This copy has no scripts folder, so a build fails at its first step.
-  for (const packing of [{ npm_command: "pack" }, { INIT_CWD: home }])
-    expect(() => prepare(packing)).toThrow("setup.mjs");
+  for (const env of [{ npm_command: "pack" }, { INIT_CWD: home }]) expect(() => prepare(env)).toThrow("setup.mjs");
+});
+
+test.skipIf(process.platform === "win32")("only npm's link to its temporary clone is made a folder again", () => {
+  const place = join(root, "prefix/lib/node_modules", manifest.name);
+  const env = { npm_config_global_prefix: join(root, "prefix"), npm_package_name: manifest.name };
+  const staysLinked = (target: string, more: object) => {
+    mkdirSync(dirname(place), { recursive: true });
+    rmSync(place, { force: true });
+    symlinkSync(target, place);
+    prepare({ ...env, ...more });
+    return lstatSync(place).isSymbolicLink();
+  };
+  const cloning = { _PACOTE_NO_PREPARE_: "git+file:///clone" };
+  expect([staysLinked(source, {}), staysLinked(home, cloning), staysLinked(source, cloning)]).toEqual([
+    true,
+    true,
+    false,
+  ]);
+});
+
+test("Expo links the phone's native modules, though they are devDependencies", () => {
+  const linked = (command: string) =>
+    JSON.parse(execSync(`npx expo-modules-autolinking ${command} --platform android --json`, { encoding: "utf8" }));
+  expect(linked("resolve").modules.map(({ packageName }) => packageName)).toContain("expo-task-manager");
+  expect(Object.keys(linked("react-native-config").dependencies)).toContain("@maplibre/maplibre-react-native");
 });
