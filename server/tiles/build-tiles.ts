@@ -12,20 +12,21 @@ export async function buildTiles(
   onProgress: (line: string) => void,
 ): Promise<void> {
   const build = async (set: TileSet, make: (tile: Tile) => Buffer | null): Promise<BytesByZoom> => {
-    const meanBytes: BytesByZoom = {};
+    const typicalBytes: BytesByZoom = {};
     for (let z: number = TILE_SETS[set].minzoom; z <= TILE_SETS[set].maxzoom; z++) {
       const tiles = tilesOver(osm.bounds, z);
       onProgress(`Drawing ${set} tiles at zoom ${z}: ${tiles.length}`);
-      let totalBytes = 0;
+      let squares = 0;
       for (const tile of tiles) {
         const bytes = make(tile);
         if (!bytes) continue;
-        totalBytes += bytes.length;
+        squares += bytes.length ** 2;
         await writeTile(folder, set, tile, bytes);
       }
-      meanBytes[z] = Math.round(totalBytes / tiles.length);
+      // Routes run where there is more to draw, so a plain mean makes corridors look a quarter too small.
+      typicalBytes[z] = Math.round(Math.sqrt(squares / tiles.length));
     }
-    return meanBytes;
+    return typicalBytes;
   };
   await writeTileSizes(folder, {
     vector: await build("vector", vectorTileMaker(osm, elevation)),

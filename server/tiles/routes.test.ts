@@ -46,6 +46,17 @@ async function provide() {
   return provider;
 }
 
+it("gives the same addresses at every start, so that stored packs keep drawing", async () => {
+  const addresses = async () => {
+    const get = await serve({ SATELLITE_TILES: (await provide()).template });
+    const styles = await Promise.all(["topo", "satellite"].map((name) => get(`/styles/${name}.json?corridor=1`)));
+    return styles.flatMap(({ body }) => body.match(/http:[^"]+/g));
+  };
+  const first = await addresses();
+  expect(first).toContain("http://localhost:80/tiles/satellite/{z}/{x}/{y}");
+  expect(await addresses()).toEqual(first);
+});
+
 it("serves valid styles, with day and night sharing their sources and fonts", async () => {
   const get = await serve({ SATELLITE_TILES: (await provide()).template });
   const [day, night, satellite] = await Promise.all(

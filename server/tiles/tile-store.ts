@@ -10,7 +10,7 @@ export const TILE_SETS = {
 export type TileSet = keyof typeof TILE_SETS;
 export const TERRAIN_TILE_PX = 512;
 
-/** The mean size of a tile as it is sent, by zoom. */
+/** The typical size of a tile as it is sent, by zoom. */
 export type BytesByZoom = Record<number, number>;
 export interface TileSizes {
   vector: BytesByZoom;

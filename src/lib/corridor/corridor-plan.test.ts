@@ -127,7 +127,7 @@ test("a line that runs round the world is refused, and one at the pole is outsid
   expect(await plan([[{ lat: 90, lon: 0 }]], 1, TOPO, [0, 0, 1, 1])).toBe("outside");
 });
 
-test("the estimate is each tile at its zoom's mean size, and the fonts once", async () => {
+test("the estimate is each tile at its zoom's typical size, and the fonts once", async () => {
   const sizes = (bytes: number) => Object.fromEntries(Array.from({ length: 15 }, (_, z) => [z, bytes]));
   const metadata = { "offroad:tileBytes": { vector: sizes(10), terrain: sizes(10) }, "offroad:fonts": 7 };
   const corridor = await planned([[HERE, moveBy(HERE, 30_000, 30_000)]], 2, { ...TOPO, metadata });

@@ -16,8 +16,8 @@ export interface TileSource {
   maxzoom: number;
   /** How much deeper its tiles are than the map's zoom: 1 for tiles of 256 pixels. */
   zoomShift: number;
-  /** The mean size of a tile by zoom, where the style says. */
-  meanBytes: Record<string, number>;
+  /** The typical size of a tile by zoom, where the style says. */
+  typicalBytes: Record<string, number>;
 }
 
 /** All that a style fetches. */
@@ -86,7 +86,7 @@ export function needsOf(style: StyleSpecification): MapNeeds | null {
       minzoom: source.minzoom ?? 0,
       maxzoom: source.maxzoom ?? DEEPEST_TILE_ZOOM,
       zoomShift: Math.round(Math.log2(MAP_TILE_PX / tilePx)),
-      meanBytes: sizes?.["offroad:tileBytes"][id] ?? {},
+      typicalBytes: sizes?.["offroad:tileBytes"][id] ?? {},
     });
     if (source.bounds) bounds = overlapOf(bounds, source.bounds);
   }
@@ -120,7 +120,7 @@ export function weighArea(area: PackArea, sources: TileSource[]): { tiles: numbe
     for (const zoom of tileZooms(source, area)) {
       const count = countIn(rangeOver(area.bounds, zoom));
       tiles += count;
-      bytes += count * (source.meanBytes[zoom] ?? USUAL_BYTES[source.kind]);
+      bytes += count * (source.typicalBytes[zoom] ?? USUAL_BYTES[source.kind]);
     }
   }
   return { tiles, bytes };

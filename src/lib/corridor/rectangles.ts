@@ -4,8 +4,8 @@ import { countIn, type TileRange } from "./tile-grid";
 /** Keeps a pack's bytes within the 32 bits that Android reports them in. */
 const MOST_CELLS = 192;
 /** Each pack has a cost of its own, so a rectangle may take in some tiles that are not needed. */
-const SPARE_SHARE = 0.3;
-const SPARE_CELLS = 3;
+const SPARE_SHARE = 0.25;
+const SPARE_CELLS = 2;
 
 interface Rectangle {
   range: TileRange;
