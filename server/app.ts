@@ -35,6 +35,7 @@ export async function buildServer(config: Config): Promise<FastifyInstance> {
   app.setNotFoundHandler(() => {
     throw new ApiError(404, "notFound", "There is nothing at this address.");
   });
+  app.removeContentTypeParser("text/plain");
   // A client that labels every call as JSON also labels those that have no body.
   app.addHook("onRequest", async ({ headers }) => {
     if (!Number(headers["content-length"]) && !headers["transfer-encoding"]) delete headers["content-type"];

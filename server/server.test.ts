@@ -71,6 +71,8 @@ test.each<[number, string, string, () => Promise<Response>]>([
     "application/json",
     () => call("/route", { method: "POST", body: new URLSearchParams("a=1") }),
   ],
+  [415, "invalidRequest", "application/json", () => call("/route", { method: "POST", body: "{}" })],
+  [426, "notWebSocket", "Upgrade header", () => call("/ws")],
   [413, "tooLarge", "too large", () => post(JSON.stringify("x".repeat(20_000)))],
   [400, "invalidRequest", "q:", () => call(`/search?q=${"x".repeat(101)}`)],
   [400, "invalidRequest", "west,south,east,north", () => call("/fuel?bbox=1,2,3")],

@@ -7,6 +7,7 @@ import { CLOSE_CODES } from "@/lib/api/socket";
 import { createQueue } from "@/lib/async/queue";
 
 import { findSession, type Session } from "../accounts/sessions";
+import { ApiError } from "../api-error";
 import type { Config } from "../config";
 import { type Database, logFault } from "../database/database";
 import { MINUTE_MS } from "../database/limits";
@@ -85,10 +86,17 @@ export const socketRoutes: FastifyPluginAsync<{ database: Database; config: Conf
   app.addHook("preHandler", async (request) => {
     request.setDecorator("session", await findSession(db, (request.query as { token?: unknown }).token));
   });
-  // A bad token is told by a close code, since a browser hides the status of a refused upgrade.
-  app.get("/ws", { websocket: true }, (socket, request) => {
-    const session = request.getDecorator<Session | undefined>("session");
-    if (session) serveSocket(live, spend, socket, session);
-    else socket.close(CLOSE_CODES.signedOut, "signedOut");
+  app.route({
+    method: "GET",
+    url: "/ws",
+    handler: () => {
+      throw new ApiError(426, "notWebSocket", "Open a WebSocket here. A proxy must pass on the Upgrade header.");
+    },
+    // A bad token is told by a close code, since a browser hides the status of a refused upgrade.
+    wsHandler: (socket, request) => {
+      const session = request.getDecorator<Session | undefined>("session");
+      if (session) serveSocket(live, spend, socket, session);
+      else socket.close(CLOSE_CODES.signedOut, "signedOut");
+    },
   });
 };
