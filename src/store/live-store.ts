@@ -39,11 +39,17 @@ export const useLiveStore = create<LiveState>(() => ({
   clipsSending: 0,
 }));
 
+/** The switch will show off, so the next start must not find it on. */
+function forgetSharer(): null {
+  storedSharer.save(null).catch(() => {});
+  return null;
+}
+
 let loading: Promise<void> | undefined;
 
 /** Reads storage once, and never rejects. What can't be read is off. */
 export function loadLiveChoices(): Promise<void> {
-  return (loading ??= Promise.all([storedSharer.load().catch(() => null), storedMuted.load().catch(() => null)]).then(
+  return (loading ??= Promise.all([storedSharer.load().catch(forgetSharer), storedMuted.load().catch(() => null)]).then(
     ([sharedAs, muted]) => useLiveStore.setState({ sharedAs, sharing: sharedAs !== null, muted: muted ?? false }),
   ));
 }

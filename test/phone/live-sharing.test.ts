@@ -64,6 +64,18 @@ test("it carries on after a kill, in a headless start", async () => {
   expect(live.heard.map(({ type }) => type)).toEqual(["pos", "pos"]);
 });
 
+test("a choice that could not be read once stays off at the next start", async () => {
+  await sharing();
+  const read = device.keyValues.get.bind(device.keyValues);
+  let failures = 1;
+  device.keyValues.get = (key) => {
+    if (key === "sharing" && failures-- > 0) throw new Error("disk I/O error");
+    return read(key);
+  };
+  expect((await restartHeadless()).useLiveStore.getState().sharing).toBe(false);
+  expect((await restartHeadless()).useLiveStore.getState().sharing).toBe(false);
+});
+
 test("a keychain that refuses at first ends nothing, and a later fix reads it again", async () => {
   await sharing();
   device.keychain.behaviour = "fails";
