@@ -1,6 +1,7 @@
 import type { TestProject } from "vitest/node";
 
 import { exportWebApp } from "../../server/web/export-web";
+import { startImageryProvider } from "../../test/support/imagery";
 import { startTestServer } from "../../test/support/test-server";
 import { findChromium } from "./chromium";
 
@@ -19,9 +20,12 @@ export default async function setUpBrowserTests(project: TestProject): Promise<(
     return undefined;
   }
 
-  const server = await startTestServer({ WEB_DIR: exportWebApp() });
+  const webDir = exportWebApp();
+  const imagery = await startImageryProvider();
+  const server = await startTestServer({ WEB_DIR: webDir, SATELLITE_TILES: imagery.template });
   project.provide("appUrl", server.url);
   return async () => {
     await server.stop();
+    imagery.stop();
   };
 }

@@ -16,8 +16,7 @@ export interface PackArea {
 export const CORRIDOR_GAPS = ["outside", "holes", "night"] as const;
 export type CorridorGap = (typeof CORRIDOR_GAPS)[number];
 
-export const PACK_FAULTS = ["stalled", "diskFull", "moved", "unstorable", "broken"] as const;
-export type PackFault = (typeof PACK_FAULTS)[number];
+export type PackFault = "stalled" | "diskFull" | "moved" | "unstorable" | "broken";
 
 /** What is settled when the rider presses Download. It owes nothing to the trail from then on. */
 export interface CorridorOrder {

@@ -6,14 +6,13 @@ import { addressOf, styleLike, tileOf } from "../support/pack-resources";
 import { phone } from "./support/phone";
 
 const ORIGIN = "https://maps.example";
-export const TILE_BYTES = 50_000;
-export const GLYPH_BYTES = 4000;
+const GLYPH_BYTES = 4000;
 
 export const newServer = () => ({
   up: true,
   bounds: [-7, 30, -4, 33],
   imagery: true,
-  tileBytes: TILE_BYTES,
+  tileBytes: 50_000,
   lacks: (_url: string) => false,
   freeBytes: 50e9,
 });

@@ -8,7 +8,7 @@ import { columnOfLon, latOfRow, lonOfColumn, rowOfLat } from "./tile-grid";
 /** Tiles of one zoom, each as `row * 2 ** zoom + column`, so that they sort row by row. */
 export type Cells = Set<number>;
 
-export interface Sweep {
+interface Sweep {
   cells: Cells;
   /** Whether any of the line lies on the map's data. */
   meetsData: boolean;
