@@ -2,6 +2,7 @@ import { Directory, File, Paths } from "expo-file-system";
 
 import type { Disk } from "./disk";
 import { withPlainFailure } from "./failed-write";
+import { writeToFile } from "./write-file";
 
 const fileAt = (name: string): File => new File(Paths.document, name);
 
@@ -16,8 +17,8 @@ export const appDisk: Disk = {
     const file = fileAt(name);
     return file.exists ? file.bytes() : null;
   },
-  write: withPlainFailure(async (name, content) => inReadyFolder(name).write(content)),
-  append: withPlainFailure(async (name, text) => inReadyFolder(name).write(text, { append: true })),
+  write: withPlainFailure(async (name, content) => writeToFile(inReadyFolder(name), content)),
+  append: withPlainFailure(async (name, text) => writeToFile(inReadyFolder(name), text, { append: true })),
   move: withPlainFailure(async (from, to) => fileAt(from).move(inReadyFolder(to), { overwrite: true })),
   async remove(name) {
     const file = fileAt(name);

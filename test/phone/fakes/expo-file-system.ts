@@ -1,4 +1,4 @@
-import { device, nativeCalls } from "./device";
+import { device, isAndroid, nativeCalls, newProcess } from "./device";
 
 const native = nativeCalls();
 const owner = device.process;
@@ -20,6 +20,8 @@ function beginChange() {
 function assertRoom() {
   if (device.diskFull) throw new Error("ENOSPC (No space left on device)");
 }
+
+export const FileMode = { Append: "wa", Truncate: "wt" };
 
 class Entry {
   protected path: string;
@@ -93,11 +95,29 @@ export class File extends Entry {
   create({ intermediates = false, overwrite = false } = {}) {
     if (this.exists && !overwrite) throw new Error(`Already exists: ${this.path}`);
     if (intermediates) this.parentDirectory.create({ intermediates, idempotent: true });
-    this.write("");
+    assertAlive();
+    this.assertParent();
+    device.files.set(this.path, new Uint8Array());
+  }
+
+  /** On a full disk, iOS's append raises an exception that nothing catches, and Android ignores a short write of bytes. */
+  write(content: string | Uint8Array, { append = false } = {}) {
+    try {
+      this.store(content, append);
+    } catch (error) {
+      if (!device.diskFull) throw error;
+      if (!isAndroid && append) device.process = newProcess();
+      if (!isAndroid || typeof content === "string") throw error;
+    }
+  }
+
+  open(mode: string) {
+    if (!isAndroid) this.content();
+    return { writeBytes: (bytes: Uint8Array) => this.store(bytes, mode === FileMode.Append), close() {} };
   }
 
   /** Synchronous, and not atomic: after a kill or on a full disk, the old content is gone and part of the new is there. */
-  write(content: string | Uint8Array, { append = false } = {}) {
+  private store(content: string | Uint8Array, append: boolean) {
     assertAlive();
     this.assertParent();
     device.beforeWrite();
@@ -127,7 +147,7 @@ export class File extends Entry {
   }
 
   copy(destination: File | Directory, { overwrite = false } = {}) {
-    return native(() => this.cleared(destination, overwrite).write(this.content()));
+    return native(() => this.cleared(destination, overwrite).store(this.content(), false));
   }
 
   /** An overwriting move deletes first, so a kill can come between the two steps. */
