@@ -1,4 +1,4 @@
-import { GROUP, server } from "./account-server";
+import { delayReply, GROUP, server } from "./account-server";
 import { setNetwork } from "./fakes/device";
 import { FakeSocket } from "./fakes/web-socket";
 import { emit, heard, live, MEMBERS_CALL, restartHeadless, startInGroup, withLiveServer } from "./live-server";
@@ -181,8 +181,11 @@ test.each(["offline", "connected"])("no position reaches a group joined on anoth
   if (how === "offline") setNetwork("NONE");
   server.group = { ...GROUP, id: "g2" };
   server.faults[MEMBERS_CALL] = [403, { error: "notMember" }];
+  const release = delayReply("GET /me");
   await (how === "offline" ? goOnline() : emit({ type: "member_left", userId: "ben", removed: false }));
   await drive(40, 240);
+  release();
+  await drive(240, 440);
   expect([app.useGroupStore.getState().group?.id, app.useLiveStore.getState().sharing]).toEqual(["g2", false]);
   expect(heard("pos")).toEqual([]);
 });
