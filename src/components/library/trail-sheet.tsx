@@ -89,10 +89,10 @@ export function TrailSheet({ trail, onClose }: { trail: Trail; onClose(): void }
         onExport={() => exportTrail(trail)}
         onDelete={() => setStep("delete")}
       />
-      <Button kind="plain" icon="cloud-download-outline" label={t("planning.route.download")} onPress={download} />
       {trail.kind === "route" && trail.plan && <SavedPlan plan={trail.plan} />}
       {trail.notes !== "" && <AppText tone="muted">{trail.notes}</AppText>}
       {trail.sourceFile && <FileAlertsRow file={trail.sourceFile} />}
+      <Button kind="plain" icon="cloud-download-outline" label={t("planning.route.download")} onPress={download} />
     </Sheet>
   );
 }
