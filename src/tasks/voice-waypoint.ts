@@ -1,5 +1,6 @@
 import { translator } from "@/i18n/translator";
 import { type ClipRecording, recordClip } from "@/services/audio/clip-recorder";
+import { writeDate } from "@/services/local-date";
 import { notifier } from "@/services/notifier";
 import { dropMedia, keepMedia } from "@/services/storage/media";
 import { newWaypoint, saveWaypoint, updateWaypoints, useLibraryStore } from "@/store/library-store";
@@ -15,7 +16,7 @@ let recording: ClipRecording | null = null;
 
 /** Named by its time, which is all that tells one voice note from the next in a list. */
 async function savePosition({ lat, lon }: LatLon): Promise<string> {
-  const name = new Date().toLocaleString(translator.language, { dateStyle: "medium", timeStyle: "short" });
+  const name = writeDate(Date.now(), { withTime: true });
   const waypoint = newWaypoint({ lat, lon, name, category: "voice", trackId: await trailUnderWay() });
   await saveWaypoint(waypoint);
   return waypoint.id;

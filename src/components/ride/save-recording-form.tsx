@@ -11,6 +11,7 @@ import { leaveScreen, Screen } from "@/components/ui/screen";
 import { TextField } from "@/components/ui/text-field";
 import { attempt } from "@/hooks/attempt";
 import { useLeaveGuard } from "@/hooks/use-leave-guard";
+import { writeDate } from "@/services/local-date";
 import { notifier } from "@/services/notifier";
 import { confirm } from "@/store/dialog-store";
 import { useRideStore } from "@/store/ride-store";
@@ -23,7 +24,7 @@ export function SaveRecordingForm(): ReactElement {
   // Read once: saving or discarding ends the recording before this screen has closed.
   const [recording] = useState(() => useRideStore.getState().recording);
   const { control, handleSubmit, formState } = useForm({
-    defaultValues: { name: t("ride.save.defaultName", { date: new Date(recording?.startedAt ?? 0) }), notes: "" },
+    defaultValues: { name: t("ride.save.defaultName", { date: writeDate(recording?.startedAt ?? 0) }), notes: "" },
     resolver: zodResolver(
       z.object({ name: z.string().trim().min(1, t("ride.save.nameNeeded")), notes: z.string().trim() }),
     ),
