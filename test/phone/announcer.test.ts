@@ -35,6 +35,15 @@ beforeEach(async () => {
 });
 
 describe("a cue, with the phone locked and silenced", () => {
+  test("sets Android's mode only once, as that turns a call's loudspeaker on", async () => {
+    for (const name of ["Cliff", "Gate"]) {
+      await announce(hazard(name));
+      await phone.playOut();
+    }
+    expect(phone.spoken).toEqual(["Cliff", "Gate"]);
+    expect(device.audioLog.filter((call) => call.startsWith("mode"))).toHaveLength(isAndroid ? 1 : 2);
+  });
+
   test("sets the mode, activates, plays the lead-in, speaks, holds for Bluetooth and deactivates", async () => {
     await announce(hazard("Washout. Dry creek. 200 metres."));
     expect(phone.spoken).toEqual([]);
@@ -272,7 +281,12 @@ describe("recording a clip", () => {
     expect(sessionCalls()).toEqual(["mode recording", "activate"]);
 
     expect(await finish()).toBe("recorded");
-    expect(sessionCalls()).toEqual(["mode recording", "activate", "mode playback", "deactivate"]);
+    expect(sessionCalls()).toEqual([
+      "mode recording",
+      "activate",
+      ...(isAndroid ? [] : ["mode playback"]),
+      "deactivate",
+    ]);
   });
 
   test("ending it does not cut an alert off", async () => {

@@ -9,14 +9,19 @@ import { vibrate } from "./vibration";
 
 const BEAT_MS = 500;
 
+let modeSet = false;
+
 /** Each call replaces the whole mode, and on iOS a field left out becomes false. */
-function setMode(allowsRecording: boolean): Promise<void> {
-  return setAudioModeAsync({
+async function setMode(allowsRecording: boolean): Promise<void> {
+  // Android keeps the mode and records in any. Each call there also turns the loudspeaker on, even during a phone call.
+  if (Platform.OS === "android" && modeSet) return;
+  await setAudioModeAsync({
     playsInSilentMode: true,
     shouldPlayInBackground: true,
     interruptionMode: "duckOthers",
     allowsRecording,
   });
+  modeSet = true;
 }
 
 /** For tidying up, where a failure leaves nothing to be done and must not hold up the next alert. */

@@ -28,7 +28,7 @@ export function setAudioModeAsync(mode: Partial<AudioMode>) {
         playsInSilentMode: mode.playsInSilentMode ?? isAndroid,
         shouldPlayInBackground: mode.shouldPlayInBackground ?? false,
         interruptionMode: mode.interruptionMode ?? "mixWithOthers",
-        allowsRecording: mode.allowsRecording ?? false,
+        allowsRecording: !isAndroid && (mode.allowsRecording ?? false),
       };
     }),
   );
