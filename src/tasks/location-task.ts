@@ -1,8 +1,10 @@
+import { isRiding } from "@/lib/ride/state";
 import { announcer } from "@/services/audio/announcer";
 import { locationSource } from "@/services/location/source";
 
 import { followGroup, tellGroup } from "./group-link";
 import { liveRide } from "./live-ride";
+import { sayIfLocationStopped } from "./location-stopped";
 
 // Android counts this task's time against a quota, so it waits for the write of the fix and never for a sound or the network.
 locationSource.onDelivery(async (fixes) => {
@@ -10,6 +12,7 @@ locationSource.onDelivery(async (fixes) => {
   const stored = session.deliver(fixes, Date.now());
   announcer.tick(Date.now());
   void tellGroup();
+  if (isRiding(session.state)) await sayIfLocationStopped(fixes.length);
   await stored;
 });
 

@@ -39,6 +39,17 @@ describe.each(["permission", "precise", "servicesOn"] as const)("with %s taken a
   });
 });
 
+// Android tells a locked app nothing of either.
+if (!isAndroid) {
+  test.each(["permission", "servicesOn"] as const)("losing %s while locked is said at once, and once", async (what) => {
+    await recordingTowardsWashout();
+    await phone.revoke(what);
+    await phone.deliverError();
+    await phone.playOut();
+    expect(phone.spoken).toEqual(["Location has stopped"]);
+  });
+}
+
 test("a locked phone says so when it gets only approximate positions", async () => {
   await recordingTowardsWashout();
   await phone.revoke("precise");

@@ -17,7 +17,7 @@ export const speech = {
   },
   problem: {
     state: "Der Stand der letzten Fahrt war nicht lesbar. Starte das Folgen neu.",
-    log: "Eine Aufzeichnung war nicht lesbar. Ihre Datei bleibt erhalten.",
+    log: "Eine Aufzeichnung war ganz oder teilweise nicht lesbar. Ihre Datei bleibt erhalten.",
     trail: "Der Track, dem du gefolgt bist, ließ sich nicht öffnen.",
     waypoints: "Einige Wegpunkte waren nicht lesbar und warnen nicht.",
     settings: "Deine Optionen waren nicht lesbar. Es gelten die Standardwerte.",

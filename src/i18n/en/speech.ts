@@ -14,7 +14,7 @@ export const speech = {
   },
   problem: {
     state: "The last ride's progress could not be read. Start following again.",
-    log: "A recording could not be read. Its file has been kept.",
+    log: "All or part of a recording could not be read. Its file has been kept.",
     trail: "The track that you were following could not be opened.",
     waypoints: "Some waypoints could not be read, and will not alert.",
     settings: "Your settings could not be read. The defaults are in use.",

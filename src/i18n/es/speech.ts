@@ -17,7 +17,7 @@ export const speech = {
   },
   problem: {
     state: "No se pudo leer el progreso de la última salida. Vuelve a seguir el track.",
-    log: "No se pudo leer una grabación. Su archivo se conserva.",
+    log: "No se pudo leer una grabación, o parte de ella. Su archivo se conserva.",
     trail: "No se pudo abrir el track que seguías.",
     waypoints: "Algunos puntos no se pudieron leer y no avisarán.",
     settings: "No se pudieron leer tus ajustes. Se usan los predeterminados.",

@@ -17,7 +17,7 @@ export const speech = {
   },
   problem: {
     state: "La progression de la dernière sortie est illisible. Relancez le suivi.",
-    log: "Un enregistrement est illisible. Son fichier est conservé.",
+    log: "Un enregistrement est illisible, en tout ou en partie. Son fichier est conservé.",
     trail: "Impossible d'ouvrir la trace que vous suiviez.",
     waypoints: "Certains repères sont illisibles et n'alerteront pas.",
     settings: "Vos réglages sont illisibles. Ceux par défaut s'appliquent.",

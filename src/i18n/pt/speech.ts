@@ -17,7 +17,7 @@ export const speech = {
   },
   problem: {
     state: "Não foi possível ler o progresso do último passeio. Volte a seguir a trilha.",
-    log: "Não foi possível ler uma gravação. O arquivo foi mantido.",
+    log: "Não foi possível ler uma gravação, ou parte dela. O arquivo foi mantido.",
     trail: "Não foi possível abrir a trilha que você seguia.",
     waypoints: "Alguns pontos não puderam ser lidos e não vão alertar.",
     settings: "Não foi possível ler seus ajustes. Os padrões estão em uso.",
