@@ -1,6 +1,6 @@
 import { trackRider } from "@/store/map-store";
 import { askReadiness, mayLocate, type Readiness, type ReadinessRequest, readReadiness } from "@/store/readiness-store";
-import { useRideStore } from "@/store/ride-store";
+import { hasRide, useRideStore } from "@/store/ride-store";
 import { followTrail, refreshFeed, resumeRecording, startAlertsOnly, startRecording } from "@/tasks/ride-control";
 
 import { attempt } from "./attempt";
@@ -18,8 +18,8 @@ interface RideStarters {
 /** A rider who is under way has seen the ride check, and should not have to read it again. */
 function underWay(): boolean {
   // Not whether location runs yet: the ride's buttons show before it does.
-  const { live, recording, alertsOnly, feed } = useRideStore.getState();
-  return Boolean(live.followed || recording || alertsOnly) && feed !== "failed";
+  const ride = useRideStore.getState();
+  return hasRide(ride) && ride.feed !== "failed";
 }
 
 /** Opens the ride check, unless location is allowed and `skipsCheck` holds. */

@@ -36,3 +36,8 @@ export const useRideStore = create<RideSnapshot>(() => ({
 export function shownRide({ preview, live }: RideSnapshot): RideView {
   return preview?.view ?? live;
 }
+
+/** Location can also run for sharing alone, which is no ride. */
+export function hasRide({ live, recording, alertsOnly }: RideSnapshot): boolean {
+  return Boolean(live.followed || recording || alertsOnly);
+}

@@ -7,12 +7,12 @@ import { AppText } from "@/components/ui/app-text";
 import { Button } from "@/components/ui/button";
 import { EmptyState } from "@/components/ui/empty-state";
 import { Screen } from "@/components/ui/screen";
-import { useRideStore } from "@/store/ride-store";
+import { hasRide, useRideStore } from "@/store/ride-store";
 
 /** Takes the place of one screen that threw. The ride runs outside React, so it is not touched. */
 export function CrashScreen({ error, retry }: ErrorBoundaryProps): ReactElement {
   const { t } = useTranslation();
-  const riding = useRideStore((ride) => ride.feed === "background");
+  const riding = useRideStore((ride) => hasRide(ride) && ride.feed === "background");
   return (
     <Screen back={usePathname() !== "/"} title="" action={<SosButton />}>
       <EmptyState
