@@ -5,7 +5,7 @@ import { connectServer, holdsTile, newServer, server, storedBytes, trailThrough 
 import { phone } from "./support/phone";
 
 const [START, MIDDLE, END] = [0, 0.1, 0.2].map((step) => ({ lat: 31 + step, lon: -6 + step }));
-const SIDE = { lat: 31.1, lon: -5.5 };
+const SIDE = { lat: 30.9, lon: -5.6 };
 
 const storage = () => phone.device.mapStorage;
 
