@@ -1,6 +1,7 @@
 import { Directory, File, Paths } from "expo-file-system";
 
 import { newId } from "@/services/new-id";
+import { writeToFile } from "@/services/storage/write-file";
 
 export function readClipFile(uri: string): Promise<Uint8Array> {
   return new File(uri).bytes();
@@ -13,7 +14,7 @@ export function writeClipFile(audio: Uint8Array<ArrayBuffer>, mediaType: string)
   for (const left of folder.list()) dropClipFile(left.uri);
   // iOS tells a file's format by its extension.
   const file = new File(folder, `${newId()}.${/^audio\/(webm|ogg|wav)$/.exec(mediaType)?.[1] ?? "m4a"}`);
-  file.write(audio);
+  writeToFile(file, audio);
   return file.uri;
 }
 
