@@ -6,7 +6,7 @@ import { writeFollowed } from "@/lib/map/followed-shapes";
 import type { Breather, Piece } from "@/lib/map/line-pieces";
 import { NO_FEATURES } from "@/lib/map/shapes";
 import { drawTrails, nearestTrails, planTrails, type TrailTexts } from "@/lib/map/trail-shapes";
-import { createPacer } from "@/services/library/pacer";
+import { createPacer } from "@/services/pacer";
 import { notifier } from "@/services/notifier";
 import { loadLine, useLibraryStore } from "@/store/library-store";
 import { useMapStore } from "@/store/map-store";

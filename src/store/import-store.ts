@@ -6,7 +6,7 @@ import { checkFileSize } from "@/lib/gpx/limits";
 import { type GpxContent, readGpx } from "@/lib/gpx/read-gpx";
 import { tooSmallToStop, widenToStop } from "@/lib/gpx/stopping";
 import type { IncomingFile } from "@/services/gpx-picker";
-import { createPacer } from "@/services/library/pacer";
+import { createPacer } from "@/services/pacer";
 import { createQueue } from "@/lib/async/queue";
 import { newId } from "@/services/new-id";
 import type { Trail } from "@/types/library";

@@ -2,7 +2,7 @@ import { gpxFileName } from "@/lib/gpx/file-name";
 import { writeGpx } from "@/lib/gpx/write-gpx";
 import { waypointsOf } from "@/lib/library/belonging";
 import type { NewLine } from "@/lib/library/content";
-import { createPacer } from "@/services/library/pacer";
+import { createPacer } from "@/services/pacer";
 import { shareGpx } from "@/services/library/share-gpx";
 import { loadLine, removeFromLibrary, useLibraryStore } from "@/store/library-store";
 import { useRideStore } from "@/store/ride-store";

@@ -1,6 +1,7 @@
 import { translator } from "@/i18n/translator";
 import type { RideCommand } from "@/lib/ride/commands";
 import { newId } from "@/services/new-id";
+import { pacedWhileOnScreen } from "@/services/screen-pacer";
 import { addRecording, loadLine } from "@/store/library-store";
 import type { Track } from "@/types/library";
 
@@ -48,7 +49,10 @@ export async function dismissHazard(): Promise<void> {
 }
 
 export const followTrail = (trailId: string): Promise<void> =>
-  start(async (session) => session.follow(trailId, await loadLine(trailId)));
+  start(async (session) => {
+    const line = await loadLine(trailId);
+    await pacedWhileOnScreen((pause) => session.follow(trailId, line, pause));
+  });
 export const reverseTrail = (): Promise<void> => change((session) => session.reverse());
 export const stopFollowing = (): Promise<void> => change((session) => session.unfollow());
 

@@ -1,6 +1,8 @@
 import { EMPTY_TRACE } from "@/constants/ride";
 import { DEFAULT_PREFERENCES } from "@/constants/settings";
 import { ArmedWaypoints } from "@/lib/alerts/armed-waypoints";
+import { courseWithPasses } from "@/lib/alerts/on-course";
+import { runPaced } from "@/lib/async/steps";
 import { buildCourse } from "@/lib/follow/course";
 import type { RestoredRecording } from "@/lib/recording/log";
 import { commandRide, type RideCommand } from "@/lib/ride/commands";
@@ -72,9 +74,18 @@ export class RideSession {
     return this.command({ type: "markWaypoints", waypoints: madeByRider });
   }
 
-  follow(trailId: string, line: Polyline): Promise<void> {
-    this.world = { ...this.world, course: buildCourse(line, false) };
-    return this.command({ type: "follow", trailId });
+  /** `pause` is awaited while a long line is made ready, to let the screen draw. */
+  async follow(trailId: string, line: Polyline, pause = async (): Promise<void> => {}): Promise<void> {
+    // The ride starts first: once the rider has locked the phone, Android would refuse to start location.
+    this.world = { ...this.world, course: null };
+    const stored = this.command({ type: "follow", trailId });
+    const { following } = this.state;
+    const course = await runPaced(courseWithPasses(line, this.waypoints), pause);
+    if (this.state.following === following) {
+      this.world = { ...this.world, course };
+      this.onChange([]);
+    }
+    await stored;
   }
 
   async reverse(): Promise<void> {

@@ -204,3 +204,23 @@ test("a ride starts in the phone's language, and a headless start speaks the one
   await drive(-600, 0);
   expect(phone.spoken).toEqual(["Auswaschung. Dry creek. 200 Meter."]);
 });
+
+test("a track is followed when the phone is locked while it is still being made ready", async () => {
+  const app = await startOnScreen();
+  const points = Array.from({ length: 3000 }, (_, i) => north(i)).map((it) => `<trkpt lat="${it.lat}" lon="${it.lon}"/>`);
+  const gpx = Buffer.from(`<gpx><trk><trkseg>${points.join("")}</trkseg></trk></gpx>`);
+  const content = await jest.requireActual("@/lib/gpx/read-gpx").readGpx(gpx, "long.gpx");
+  await app.addImport(content, "long.gpx");
+
+  // Each step seems to use up its slice of time, so the work waits on a timer, and none runs.
+  let clockMs = 0;
+  jest.spyOn(performance, "now").mockImplementation(() => (clockMs += 100));
+  const following = app.followTrail(app.useLibraryStore.getState().trails[0].id);
+  await phone.settle();
+  expect([phone.feeds, app.useRideStore.getState().live.followed]).toEqual([["task"], null]);
+
+  await phone.lock();
+  await following;
+  await drive(0, 100);
+  expect(app.useRideStore.getState().live.progress?.doneM).toBeCloseTo(100, 0);
+});

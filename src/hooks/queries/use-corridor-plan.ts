@@ -1,7 +1,7 @@
 import { useQuery, type UseQueryResult } from "@tanstack/react-query";
 
 import { type CorridorPlan, planCorridor } from "@/lib/corridor/corridor-plan";
-import { createPacer } from "@/services/library/pacer";
+import { createPacer } from "@/services/pacer";
 import { fetchSupply } from "@/services/map-packs/map-supply";
 import { loadLine } from "@/store/library-store";
 import { useNetworkStore } from "@/store/network-store";

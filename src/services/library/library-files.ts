@@ -17,7 +17,7 @@ import type { Route, Track, Trail, Waypoint } from "@/types/library";
 import type { RoutePlan } from "@/types/plan";
 
 import { LibraryFolder, pathOn } from "./library-folder";
-import { createPacer } from "./pacer";
+import { createPacer } from "@/services/pacer";
 import { createQueue } from "@/lib/async/queue";
 import { TrailIndex } from "./trail-index";
 
