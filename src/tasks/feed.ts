@@ -1,6 +1,5 @@
 import { translator } from "@/i18n/translator";
 import { isRiding } from "@/lib/ride/state";
-import { announcer } from "@/services/audio/announcer";
 import { isOnScreen } from "@/services/app-visibility";
 import { readLocationAccess } from "@/services/location/access";
 import { locationSource } from "@/services/location/source";
@@ -66,10 +65,7 @@ export class Feed {
       if (!wasOff) await this.session.command({ type: "listen" });
     } else if (wasOff) {
       // Only this can notice that fixes have stopped. Android freezes it when locked; nothing else depends on it.
-      this.ticker = setInterval(() => {
-        void this.session.deliver([], Date.now());
-        announcer.tick(Date.now());
-      }, TICK_MS);
+      this.ticker = setInterval(() => void this.session.deliver([], Date.now()), TICK_MS);
     }
   }
 

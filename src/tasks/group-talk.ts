@@ -10,6 +10,7 @@ import { notifier } from "@/services/notifier";
 import { useLiveStore } from "@/store/live-store";
 import { useSettingsStore } from "@/store/settings-store";
 
+import type { Membership } from "./group-channel";
 import { currentMembership } from "./group-link";
 
 /** Anything shorter is a knock on the button. */
@@ -33,13 +34,15 @@ async function record(): Promise<RecordedClip> {
   }
 }
 
-async function send(groupId: string, { uri, durationSec }: RecordedClip): Promise<void> {
+async function send({ token, groupId }: Membership, { uri, durationSec }: RecordedClip): Promise<void> {
   countSending(1);
   try {
     if (durationSec < SHORTEST_SEC) return notifier.notify(translator.t("live.talk.tooShort"));
     await inTurn(async () => {
-      // A rider who has left meanwhile has nothing more to say to that group.
-      if (currentMembership()?.groupId === groupId) await uploadClip(groupId, durationSec, await readClipFile(uri));
+      const audio = await readClipFile(uri);
+      // A rider who has left or signed out meanwhile has nothing more to say to that group.
+      const now = currentMembership();
+      if (now?.token === token && now.groupId === groupId) await uploadClip(groupId, durationSec, audio);
     });
   } finally {
     countSending(-1);
@@ -52,7 +55,7 @@ export async function startTalking(): Promise<void> {
   const membership = currentMembership();
   if (!membership || recording) return;
   try {
-    await send(membership.groupId, await record());
+    await send(membership, await record());
   } catch (error) {
     const notSent = translator.t("live.talk.notSent");
     notifier.notify(notSent, error instanceof Error ? error.message : undefined);

@@ -1,4 +1,4 @@
-import { delayReply, server } from "./account-server";
+import { delayReply, PHONE, server, SMS_CODE } from "./account-server";
 import { emitClip, live, restartHeadless, startInGroup, UPLOAD_CALL, withLiveServer } from "./live-server";
 import { phone } from "./support/phone";
 import { north } from "./support/ride";
@@ -54,6 +54,18 @@ describe("clips that arrive", () => {
     await emitClip("lost");
     await emitClip("next");
     expect([playing(), live.notices]).toEqual([["next"], ["Couldn't play a message from Ana"]]);
+  });
+
+  test("go on after one that the phone pauses for good, with no fix to notice it", async () => {
+    const { useLiveStore } = await startInGroup();
+    await emitClip("story");
+    await emitClip("next");
+    // A headset that is taken off pauses every player, and sends no event.
+    for (const sound of [...device.process.playing]) sound.pause();
+    await jest.advanceTimersByTimeAsync(11_000);
+    expect([phone.feeds, playing(), live.notices]).toEqual([[], ["next"], ["Couldn't play a message from Ana"]]);
+    await phone.playOut();
+    expect([useLiveStore.getState().talkerId, phone.musicDucked]).toEqual([null, false]);
   });
 
   test("give way to a hazard, and resume", async () => {
@@ -115,6 +127,26 @@ describe("talking", () => {
     await phone.settle();
     await phone.pass(31_000);
     expect(live.uploads).toEqual([{ durationSec: 30, audio: btoa("30 s of speech") }]);
+  });
+
+  test("gives up, with no fix to notice it, when the phone never switches to recording", async () => {
+    const app = await startInGroup();
+    device.audioSession = "hangs";
+    void app.startTalking();
+    await jest.advanceTimersByTimeAsync(6000);
+    expect([app.useLiveStore.getState().microphone, live.notices]).toEqual(["idle", ["Your message was not sent"]]);
+  });
+
+  test("drops a clip that still waits its turn when another sign-in has taken over", async () => {
+    const app = await startInGroup();
+    const release = delayReply(UPLOAD_CALL);
+    await talk(app, 2000);
+    await talk(app, 3000);
+    await app.signOutHere();
+    await app.signInWithCode(PHONE, SMS_CODE);
+    release();
+    await phone.settle();
+    expect(live.uploads).toMatchObject([{ durationSec: 2 }]);
   });
 
   test("sends nothing for a knock on the button", async () => {

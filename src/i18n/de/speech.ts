@@ -21,6 +21,7 @@ export const speech = {
     trail: "Der Track, dem du gefolgt bist, ließ sich nicht öffnen.",
     waypoints: "Einige Wegpunkte waren nicht lesbar und warnen nicht.",
     settings: "Deine Optionen waren nicht lesbar. Es gelten die Standardwerte.",
+    interrupted: "Die Wiedergabe wurde unterbrochen.",
     emptyRecording: "Es wurden keine Punkte aufgezeichnet, also gibt es nichts zu speichern.",
   },
 };

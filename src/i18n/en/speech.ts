@@ -18,6 +18,7 @@ export const speech = {
     trail: "The track that you were following could not be opened.",
     waypoints: "Some waypoints could not be read, and will not alert.",
     settings: "Your settings could not be read. The defaults are in use.",
+    interrupted: "The sound was interrupted.",
     emptyRecording: "No points were recorded, so there is nothing to save.",
   },
 } as const;

@@ -21,6 +21,7 @@ export const speech = {
     trail: "No se pudo abrir el track que seguías.",
     waypoints: "Algunos puntos no se pudieron leer y no avisarán.",
     settings: "No se pudieron leer tus ajustes. Se usan los predeterminados.",
+    interrupted: "El sonido se interrumpió.",
     emptyRecording: "No se grabó ningún punto; no hay nada que guardar.",
   },
 };

@@ -21,6 +21,7 @@ export const speech = {
     trail: "Impossible d'ouvrir la trace que vous suiviez.",
     waypoints: "Certains repères sont illisibles et n'alerteront pas.",
     settings: "Vos réglages sont illisibles. Ceux par défaut s'appliquent.",
+    interrupted: "Le son a été interrompu.",
     emptyRecording: "Aucun point enregistré : rien à garder.",
   },
 };

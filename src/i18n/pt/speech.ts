@@ -21,6 +21,7 @@ export const speech = {
     trail: "Não foi possível abrir a trilha que você seguia.",
     waypoints: "Alguns pontos não puderam ser lidos e não vão alertar.",
     settings: "Não foi possível ler seus ajustes. Os padrões estão em uso.",
+    interrupted: "O som foi interrompido.",
     emptyRecording: "Nenhum ponto foi gravado; não há o que salvar.",
   },
 };

@@ -7,8 +7,6 @@ import { SILENCE_FILE, TONE_FILES } from "./tone-files";
 import type { AudioOutput } from "./types";
 import { vibrate } from "./vibration";
 
-const BEAT_MS = 500;
-
 let modeSet = false;
 
 /** Each call replaces the whole mode, and on iOS a field left out becomes false. */
@@ -40,12 +38,8 @@ export const audioOutput: AudioOutput = {
   clip: (uri, onProgress) => loadSound(uri, { onProgress }),
 
   keepDucked(onProgress) {
-    if (Platform.OS !== "android") {
-      // Active audio is enough to duck here, and timers run for as long as the app does.
-      const beat = setInterval(onProgress, BEAT_MS);
-      return () => clearInterval(beat);
-    }
-    // Android ducks music only while a player plays, and its speech asks for nothing.
+    // Android ducks music only while a player plays, and its speech asks for nothing. Elsewhere active audio is enough.
+    if (Platform.OS !== "android") return () => {};
     const silence = loadSound(SILENCE_FILE, { loop: true, onProgress });
     silence.play();
     return silence.close;

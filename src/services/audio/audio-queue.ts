@@ -1,3 +1,4 @@
+import { translator } from "@/i18n/translator";
 import type { Cue } from "@/types/cue";
 
 import { type ClipKind, ClipList } from "./clip-list";
@@ -60,7 +61,7 @@ export class AudioQueue {
     try {
       const opened = await this.waits.until(this.output.open(true), (ms) => ms >= MICROPHONE_WITHIN_MS);
       if (opened.kind === "failed") throw opened.error;
-      if (opened.kind === "gaveUp") throw new Error("The phone did not switch its audio to recording.");
+      if (opened.kind === "gaveUp") throw new Error(translator.t("voice.nothingRecorded"));
       return await work();
     } finally {
       if (--this.recordings === 0) {
@@ -103,7 +104,7 @@ export class AudioQueue {
     const tone = this.output.tone(cue.tone, cue.speech && !this.speaker.failing ? "leadIn" : "full");
     tone.play();
     this.output.vibrate(cue.tone);
-    // Its beat keeps deadlines running when there are no fixes to tick them.
+    // Its beat keeps a locked Android's deadlines running when there are no fixes to tick them.
     this.stopDucking ??= this.output.keepDucked(() => this.tick(this.clock()));
     await this.waits.until(tone.ended, (ms) => ms >= SOUND_WITHIN_MS);
     tone.close();

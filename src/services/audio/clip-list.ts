@@ -1,3 +1,5 @@
+import { translator } from "@/i18n/translator";
+
 import type { AudioOutput, Sound } from "./types";
 import type { Waits } from "./waits";
 
@@ -63,6 +65,6 @@ export class ClipList {
     this.clips.shift();
     sound.close();
     if (outcome.kind === "done") clip.resolve();
-    else clip.reject(outcome.kind === "failed" ? outcome.error : new Error("The clip stopped playing."));
+    else clip.reject(outcome.kind === "failed" ? outcome.error : new Error(translator.t("speech.problem.interrupted")));
   }
 }

@@ -28,7 +28,7 @@ export interface AudioOutput {
   tone(tone: Tone, length: "leadIn" | "full"): Sound;
   silence(): Sound;
   clip(uri: string, onProgress: () => void): Sound;
-  /** Keeps music ducked while no player plays, calling back twice a second. Returns the call that ends it. */
+  /** Keeps music ducked while no player plays. Android calls back twice a second. Returns the call that ends it. */
   keepDucked(onProgress: () => void): () => void;
   vibrate(tone: Tone): void;
   speak(text: string, language: string, onStart: () => void): Promise<void>;

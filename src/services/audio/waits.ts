@@ -6,7 +6,9 @@ interface Wait {
   end: (outcome: Outcome) => void;
 }
 
-/** Waiting with a deadline but no timer, since Android freezes timers when locked. `check` stands in for the clock. */
+const BEAT_MS = 500;
+
+/** Waiting with a deadline. Android freezes timers when locked, so fixes and audio events call `check` too. */
 export class Waits {
   private readonly open = new Set<Wait>();
 
@@ -16,10 +18,12 @@ export class Waits {
   until(work: Promise<unknown>, giveUp: Wait["giveUp"]): Promise<Outcome> {
     return new Promise((resolve) => {
       const end = (outcome: Outcome): void => {
+        clearInterval(beat);
         this.open.delete(wait);
         resolve(outcome);
       };
       const wait = { since: this.clock(), giveUp, end };
+      const beat = setInterval(() => this.check(this.clock()), BEAT_MS);
       this.open.add(wait);
       work.then(
         () => end({ kind: "done" }),
