@@ -3,6 +3,7 @@ import { create } from "zustand";
 
 import { translator } from "@/i18n/translator";
 import type { Roster } from "@/lib/live/roster";
+import { loadSharer, saveSharer, type Sharer } from "@/services/live/sharing-choice";
 import { storedValue } from "@/services/storage/stored-value";
 
 interface LiveState {
@@ -21,10 +22,6 @@ interface LiveState {
   clipsSending: number;
 }
 
-const sharerSchema = z.object({ userId: z.string(), groupId: z.string() });
-export type Sharer = z.infer<typeof sharerSchema>;
-
-const storedSharer = storedValue("sharing", sharerSchema.nullable());
 const storedMuted = storedValue("talk-muted", z.boolean());
 
 export const useLiveStore = create<LiveState>(() => ({
@@ -39,25 +36,19 @@ export const useLiveStore = create<LiveState>(() => ({
   clipsSending: 0,
 }));
 
-/** The switch will show off, so the next start must not find it on. */
-function forgetSharer(): null {
-  storedSharer.save(null).catch(() => {});
-  return null;
-}
-
 let loading: Promise<void> | undefined;
 
 /** Reads storage once, and never rejects. What can't be read is off. */
 export function loadLiveChoices(): Promise<void> {
-  return (loading ??= Promise.all([storedSharer.load().catch(forgetSharer), storedMuted.load().catch(() => null)]).then(
-    ([sharedAs, muted]) => useLiveStore.setState({ sharedAs, sharing: sharedAs !== null, muted: muted ?? false }),
+  return (loading ??= Promise.all([loadSharer(), storedMuted.load().catch(() => null)]).then(([sharedAs, muted]) =>
+    useLiveStore.setState({ sharedAs, sharing: sharedAs !== null, muted: muted ?? false }),
   ));
 }
 
 /** Takes effect at once. Rejects when it can't be stored for the next start. */
 export function shareAs(sharedAs: Sharer | null): Promise<void> {
   useLiveStore.setState({ sharedAs, sharing: sharedAs !== null });
-  return storedSharer.save(sharedAs);
+  return saveSharer(sharedAs);
 }
 
 /** Takes effect at once. Rejects when it can't be stored for the next start. */

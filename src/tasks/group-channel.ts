@@ -3,9 +3,10 @@ import { rosterAfter, rosterOf } from "@/lib/live/roster";
 import { positionDue, type Sent } from "@/lib/live/sharing";
 import { fetchMembers } from "@/services/backend/group.service";
 import { GroupSocket } from "@/services/live/group-socket";
+import type { Sharer } from "@/services/live/sharing-choice";
 import { endSession } from "@/store/account-store";
 import { refreshGroup, setGroup } from "@/store/group-store";
-import { type Sharer, useLiveStore } from "@/store/live-store";
+import { useLiveStore } from "@/store/live-store";
 import { useRideStore } from "@/store/ride-store";
 
 import { IncomingClips } from "./group-clips";

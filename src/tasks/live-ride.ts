@@ -39,7 +39,7 @@ class LiveRide {
       if (waypoints !== this.session.waypoints) void this.session.setWaypoints(waypoints);
     });
     useLiveStore.subscribe(({ sharing }, before) => {
-      if (sharing !== before.sharing) void this.feed.keepUp();
+      if (sharing !== before.sharing) this.followSharing();
     });
     onVisibilityChange(() => this.followVisibility());
 
@@ -67,6 +67,14 @@ class LiveRide {
       this.announce([{ type: "alertsEnded" }]);
     }
     void this.feed.refresh();
+  }
+
+  private followSharing(): void {
+    const { state, world } = this.session;
+    const lockedForSharing = !isOnScreen() && !isRiding(state) && useRideStore.getState().feed === "background";
+    // The rider lost the group with the phone locked, and the fixes end with it.
+    if (lockedForSharing && world.armed.byId.size > 0) this.announce([{ type: "alertsEnded" }]);
+    void this.feed.keepUp();
   }
 
   private announce(events: RideEvent[]): void {

@@ -1,6 +1,7 @@
 import { isRiding } from "@/lib/ride/state";
 import { announcer } from "@/services/audio/announcer";
 import { locationSource } from "@/services/location/source";
+import { useLiveStore } from "@/store/live-store";
 
 import { followGroup, tellGroup } from "./group-link";
 import { liveRide } from "./live-ride";
@@ -12,7 +13,7 @@ locationSource.onDelivery(async (fixes) => {
   const stored = session.deliver(fixes, Date.now());
   announcer.tick(Date.now());
   void tellGroup();
-  if (isRiding(session.state)) await sayIfLocationStopped(fixes.length);
+  if (isRiding(session.state) || useLiveStore.getState().sharing) await sayIfLocationStopped(fixes.length);
   await stored;
 });
 

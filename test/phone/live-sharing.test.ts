@@ -76,6 +76,16 @@ test("a choice that could not be read once stays off at the next start", async (
   expect((await restartHeadless()).useLiveStore.getState().sharing).toBe(false);
 });
 
+test("turned off on a full disk, it stays off at the next start", async () => {
+  const app = await sharing();
+  device.diskFull = true;
+  app.setSharing(false);
+  await phone.settle();
+  expect((await restartHeadless()).useLiveStore.getState().sharing).toBe(false);
+  await drive(40, 240);
+  expect([heard("pos"), live.notices]).toEqual([[], []]);
+});
+
 test("a keychain that refuses at first ends nothing, and a later fix reads it again", async () => {
   await sharing();
   device.keychain.behaviour = "fails";
@@ -190,12 +200,36 @@ test.each(["offline", "connected"])("no position reaches a group joined on anoth
   expect(heard("pos")).toEqual([]);
 });
 
-test("locking does not say that alerts are off while sharing keeps them on", async () => {
-  const app = await sharing();
-  await app.saveWaypoint(app.newWaypoint({ ...north(1010), name: "Ditch", category: "danger" }));
-  await drive(40, 600);
-  await app.stopAlertsOnly();
-  await phone.lock();
-  await drive(600, 900);
-  expect(phone.spoken).toEqual([expect.stringMatching(/^Danger\. Ditch\./)]);
+describe("with sharing alone keeping a locked phone's alerts on", () => {
+  beforeEach(async () => {
+    const app = await sharing();
+    await app.saveWaypoint(app.newWaypoint({ ...north(1010), name: "Ditch", category: "danger" }));
+    await drive(40, 600);
+    await app.stopAlertsOnly();
+    await phone.lock();
+  });
+
+  test("a hazard is announced, and nothing says that alerts are off", async () => {
+    await drive(600, 900);
+    expect(phone.spoken).toEqual([expect.stringMatching(/^Danger\. Ditch\./)]);
+  });
+
+  test("losing the group says that they are off", async () => {
+    await emit({ type: "group_closed", groupId: GROUP.id });
+    await phone.playOut();
+    expect([phone.feeds, phone.spoken]).toEqual([[], ["Alerts off"]]);
+  });
+
+  test("losing GPS on the move is said", async () => {
+    await phone.pass(21_000);
+    await phone.deliverError();
+    await phone.playOut();
+    expect(phone.spoken).toEqual(["GPS lost"]);
+  });
+
+  test("location that iOS reports taken away is said at once", async () => {
+    await phone.revoke("servicesOn");
+    await phone.playOut();
+    expect(phone.spoken).toEqual(phone.isAndroid ? [] : ["Location has stopped"]);
+  });
 });

@@ -120,8 +120,10 @@ export function tickRide(state: RideState, { armed }: RideWorld, now: number): R
   }
   if (next.alertsOnly === "declined" && rested) next.alertsOnly = null;
 
+  // A rider who has stopped "Alerts only" still hears hazards for as long as the screen or sharing keeps fixes coming.
+  const alertedAnyway = next.alertsOnly === "declined" && next.motion.riding && armed.byId.size > 0;
   // Someone planning indoors sees the signal on the map, and need not hear of it.
-  if (isRiding(next)) {
+  if (isRiding(next) || alertedAnyway) {
     const { signal, news } = tellSignal(next.signal, now);
     next.signal = signal;
     if (news) events.push({ type: "signalChanged", quality: news });
