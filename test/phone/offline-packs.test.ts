@@ -129,6 +129,13 @@ test("with no connection it waits, however long, and then goes on", async () => 
   expect(app.list()).toMatchObject([{ state: "ready" }]);
 });
 
+test("behind a VPN, which may hide cellular, it fetches nothing", async () => {
+  await inMidDownload();
+  phone.device.vpn = true;
+  setNetwork("CELLULAR");
+  await expectNothingFetchedFor(10);
+});
+
 test("on cellular it fetches nothing, even after a restart, until that is allowed, which is remembered", async () => {
   await inMidDownload();
   setNetwork("CELLULAR");

@@ -47,6 +47,15 @@ test("a share that starts the app arrives even when the router misses it, each f
   expect(device.sharedIn).toEqual([]);
 });
 
+test("a shared file that can't be looked up costs the others nothing", async () => {
+  stageShare({ "a.gpx": GPX, "b.gpx": GPX });
+  device.sharedIn[0].refusesName = true;
+  device.files.delete(device.sharedIn[0].value);
+  const app = await openApp(arrive(SHARE));
+  await app.run();
+  expect(app.screen.getByText("Import 1 file")).toBeTruthy();
+});
+
 test("a running app takes a share once, the same again later, and text, but contacts no link", async () => {
   const app = await openApp("/library");
   for (let round = 0; round < 2; round++) {

@@ -48,8 +48,9 @@ const waitingShare = (): string => JSON.stringify(getSharedPayloads());
 
 async function readShare(read: Reader): Promise<void> {
   const [payloads, taken] = [getSharedPayloads(), waitingShare()];
-  // Resolving a web link would contact it.
-  const resolved = payloads.some(({ shareType }) => shareType === "url") ? [] : await getResolvedSharedPayloadsAsync();
+  // Resolving a web link would contact it. One bad file rejects them all, and then each is read where it is.
+  const hasLink = payloads.some(({ shareType }) => shareType === "url");
+  const resolved = hasLink ? [] : await getResolvedSharedPayloadsAsync().catch(() => []);
   // The share's type is no guide: Android calls a text/xml file "text".
   await read(
     payloads.map(({ value }) => {

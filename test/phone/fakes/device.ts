@@ -103,6 +103,7 @@ export function newDevice() {
     mapStorage: newMapStorage(),
 
     network: "WIFI" as "WIFI" | "CELLULAR" | "NONE",
+    vpn: false,
     microphone: "works" as "works" | "denied" | "busy",
     /** What the rider does in the composer, or why it does not open. */
     sms: "sent" as "sent" | "cancelled" | "unavailable" | "fails",
@@ -113,7 +114,7 @@ export function newDevice() {
     picked: [] as { name: string; uri: string }[],
     /** The last URL that the system opened the app with. */
     linkingUrl: null as string | null,
-    sharedIn: [] as { value: string; shareType: "file" | "text" | "url"; name?: string }[],
+    sharedIn: [] as { value: string; shareType: "file" | "text" | "url"; name?: string; refusesName?: boolean }[],
     sharedOut: [] as { uri: string; mimeType?: string; text: string }[],
     linksContacted: [] as string[],
     cameraAllowed: true,

@@ -1,13 +1,15 @@
-import { device, nativeCalls } from "./device";
+import { device, isAndroid, nativeCalls } from "./device";
 
 const native = nativeCalls();
 const own = device.process;
 
-export const NetworkStateType = { NONE: "NONE", WIFI: "WIFI", CELLULAR: "CELLULAR" };
+export const NetworkStateType = { NONE: "NONE", WIFI: "WIFI", CELLULAR: "CELLULAR", ETHERNET: "ETHERNET" };
 
 function state() {
   const isConnected = device.network !== "NONE";
-  return { type: device.network, isConnected, isInternetReachable: isConnected };
+  // A VPN hides what it runs over: always on iOS, and on Android when it declares nothing.
+  const type = isConnected && device.vpn ? (isAndroid ? "VPN" : "UNKNOWN") : device.network;
+  return { type, isConnected, isInternetReachable: isConnected };
 }
 
 export const getNetworkStateAsync = () => native(state);

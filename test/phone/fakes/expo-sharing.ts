@@ -8,10 +8,14 @@ const COPIES = "file:///cache/shared/";
 export const getSharedPayloads = (): SharePayload[] =>
   device.sharedIn.map(({ value, shareType }) => ({ value, shareType }));
 
-/** Android copies each file, whatever it calls its type. iOS's extension has made the copies already. */
+/**
+ * Android copies each file, whatever it calls its type. iOS's extension has made the copies already.
+ * One file that can't be looked up rejects them all.
+ */
 export const getResolvedSharedPayloadsAsync = () =>
   native(() =>
-    device.sharedIn.map(({ value, shareType, name }) => {
+    device.sharedIn.map(({ value, shareType, name, refusesName }) => {
+      if (refusesName) throw new Error("The sender did not answer the query");
       if (shareType === "url") device.linksContacted.push(value);
       const content = device.files.get(value);
       const contentUri = content ? (isAndroid ? COPIES + name : value) : null;
