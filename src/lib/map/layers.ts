@@ -39,6 +39,14 @@ const IS_AREA: ExpressionSpecification = ["==", ["geometry-type"], "Polygon"];
 const IS_URGENT: ExpressionSpecification = ["==", ["get", "urgent"], true];
 const PIECE: ExpressionSpecification = ["get", "piece"];
 
+const WORLD_RING = [
+  [-180, -85],
+  [180, -85],
+  [180, 85],
+  [-180, 85],
+  [-180, -85],
+];
+
 function byZoom(far: number, near: number): ExpressionSpecification {
   return ["interpolate", ["linear"], ["zoom"], 9, far, 15, near];
 }
@@ -78,10 +86,11 @@ function pins(
 export function plainBaseStyle({ ground }: MapColours): StyleSpecification {
   return {
     version: 8,
-    sources: {},
+    sources: { world: { type: "geojson", data: { type: "Polygon", coordinates: [WORLD_RING] } } },
     layers: [
       { id: "ground", type: "background", paint: { "background-color": ground } },
-      { id: "ground-grid", type: "background", paint: { "background-pattern": "grid" } },
+      // A phone's map loads an image when a tile asks for it, which a background's pattern never does.
+      { id: "ground-grid", type: "fill", source: "world", paint: { "fill-pattern": "grid", "fill-antialias": false } },
     ],
   };
 }
