@@ -8,6 +8,7 @@ import { expo } from "./expo-cli";
 
 let infoPlist: Record<string, unknown>;
 let declared: Record<string, string>[];
+let application: Record<string, string>;
 let config: string;
 let filters: Record<"action" | "category" | "data", { $: Record<string, string> }[]>[];
 
@@ -17,6 +18,7 @@ beforeAll(async () => {
   config = await expo("config", "--type", "introspect", "--json");
   const { ios, android } = JSON.parse(config)._internal.modResults;
   infoPlist = ios.infoPlist;
+  application = android.manifest.manifest.application[0].$;
   filters = android.manifest.manifest.application[0].activity[0]["intent-filter"];
   declared = android.manifest.manifest["uses-permission"].map((entry: { $: object }) => entry.$);
 }, 120_000);
@@ -38,6 +40,11 @@ describe("the Android manifest", () => {
       "REQUEST_IGNORE_BATTERY_OPTIMIZATIONS",
       "VIBRATE",
     ]);
+  });
+
+  test("has no backup rules: those of expo-secure-store's plugin would leave out every track and waypoint", () => {
+    expect(application["android:allowBackup"]).toBe("true");
+    expect(Object.keys(application).filter((key) => /fullBackupContent|dataExtractionRules/.test(key))).toEqual([]);
   });
 
   test("removes what libraries would add", () => {
