@@ -96,6 +96,14 @@ it("sends tiles gzipped and cacheable, and an empty one as an empty body", async
   expect((await get(`/tiles/terrain/${path(tileAt(ORIGIN, 11))}.png`)).headers["content-type"]).toBe("image/png");
 });
 
+it.each(["vector/14/0/0.pbf", "terrain/11/0/0.png", "satellite/14/0/0"])(
+  "lets a phone keep its copy of %s, which is no longer served",
+  async (tile) => {
+    const get = await serve();
+    expect((await get(`/tiles/${tile}`, { "if-none-match": 'W/"from another region"' })).statusCode).toBe(304);
+  },
+);
+
 it.each([
   ["/tiles/vector/14/0/0.pbf", 404, "noTile"],
   [`/tiles/vector/${path(tileAt(ORIGIN, 15))}.pbf`, 404, "noTile"],

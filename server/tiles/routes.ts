@@ -59,6 +59,13 @@ export const tileRoutes: FastifyPluginAsyncZod<{ region: Region; config: Config 
   const sendStyle = (reply: FastifyReply, style: object): FastifyReply =>
     sendCached(reply, "application/json", Buffer.from(JSON.stringify(style)), 0);
 
+  // MapLibre checks a stored corridor's tiles whenever it draws them online, and a 404 would blank its copy for good.
+  app.setErrorHandler((error, request, reply) => {
+    if (!(error instanceof ApiError && error.statusCode === 404 && request.url.startsWith("/tiles/"))) throw error;
+    if (!request.headers["if-none-match"]) throw error;
+    return reply.header("cache-control", `public, max-age=${HOUR_S}`).status(304).send();
+  });
+
   app.get("/styles/topo.json", (request, reply) => sendStyle(reply, topoStyle(factsFor(request), "day")));
   app.get("/styles/topo-night.json", (request, reply) => sendStyle(reply, topoStyle(factsFor(request), "night")));
   app.get("/styles/satellite.json", async (request, reply) => {
