@@ -7,7 +7,7 @@ import { drizzle } from "drizzle-orm/pglite";
 import { migrate } from "drizzle-orm/pglite/migrator";
 
 import { renameAccount } from "../server/accounts/profile";
-import { openSession } from "../server/accounts/sessions";
+import { hashToken, openSession } from "../server/accounts/sessions";
 import { MIGRATIONS } from "../server/database/database";
 import { addClip } from "../server/groups/clips";
 import { foundGroup, joinByCode } from "../server/groups/groups";
@@ -34,7 +34,8 @@ runCommand(async () => {
 
   const positions = new PositionWriter(db);
   const { version } = await stopSharing(db, owner.userId);
-  positions.add({ userId: owner.userId, version, lat: 42.5563, lon: 1.5721, at: Date.now() });
+  const tokenHash = hashToken(riders[0].token);
+  positions.add({ userId: owner.userId, tokenHash, version, lat: 42.5563, lon: 1.5721, at: Date.now() });
   await positions.drain();
   const audio = Buffer.from("OggS\0\xff'\\", "latin1").toString("base64");
   const clip = await addClip(db, friend.userId, group.id, { durationSec: 1.5, audio });

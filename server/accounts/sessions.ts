@@ -31,7 +31,7 @@ async function dropSessions(tx: Db, which: SQL): Promise<void> {
   );
 }
 
-function hashToken(token: string): string {
+export function hashToken(token: string): string {
   return createHash("sha256").update(token).digest("hex");
 }
 
@@ -73,12 +73,12 @@ export async function findSession(db: Db, token: unknown): Promise<Session | und
   return session;
 }
 
-/** Signs out this device or all the account's others. Either may be the one whose position is shown. */
+/** Signs out this device or all the account's others. A position goes with the device that sent it. */
 export function signOut(db: Db, { tokenHash, userId }: Session, devices: "this" | "others"): Promise<void> {
   const chosen = (devices === "this" ? eq : ne)(sessions.tokenHash, tokenHash);
   return db.transaction(async (tx) => {
     await dropSessions(tx, and(eq(sessions.userId, userId), chosen)!);
-    await stopSharing(tx, userId);
+    await stopSharing(tx, userId, (from) => (devices === "this" ? from !== tokenHash : from === tokenHash));
   });
 }
 

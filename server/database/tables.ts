@@ -63,6 +63,8 @@ export const memberships = pgTable(
     lastLat: doublePrecision("last_lat"),
     lastLon: doublePrecision("last_lon"),
     lastAt: timestamp("last_at", INSTANT),
+    /** The token hash of the device that sent the position. */
+    lastFrom: text("last_from"),
   },
   (table) => [index("memberships_by_group").on(table.groupId)],
 );

@@ -9,7 +9,7 @@ import { accounts, groups, memberships } from "../database/tables";
 import type { SeatNotice } from "../live/notices";
 
 export const GROUP_FIELDS = { id: groups.id, name: groups.name, code: groups.code, ownerId: groups.ownerId };
-export const NO_POSITION = { lastLat: null, lastLon: null, lastAt: null };
+export const NO_POSITION = { lastLat: null, lastLon: null, lastAt: null, lastFrom: null };
 
 /**
  * A transaction during which no instance changes who is in which group. Changes are rare and short, so one lock serves
@@ -69,10 +69,11 @@ export async function reseat(
   tx: Db,
   who: SQL,
   move: { groupId?: string | null; joinedAt?: SQL | null } = {},
+  { keepPosition = false } = {},
 ): Promise<SeatNotice[]> {
   const rows = await tx
     .update(memberships)
-    .set({ ...move, ...NO_POSITION, version: sql`${memberships.version} + 1` })
+    .set({ ...move, ...(!keepPosition && NO_POSITION), version: sql`${memberships.version} + 1` })
     .where(who)
     .returning();
   return rows.map(({ userId, groupId, version }) => ({ kind: "seat", userId, seat: { groupId, version } }));

@@ -114,6 +114,26 @@ test("signing out erases the position", async () => {
   expect((await first()).lastLat).toBeNull();
 });
 
+test.each(["stops sharing", "signs out", "signs out the others"])(
+  "a position outlives another device of its rider that %s",
+  async (how) => {
+    const { riders, a, b, first, flush, heardOfFirst } = await ride();
+    const tablet = await signIn(server, riders[0].phone);
+    const tablets = await openSocket(server, tablet);
+    a.move(1);
+    await b.hears({ lat: 1 });
+    if (how === "stops sharing") tablets.send({ type: "stop_sharing" });
+    if (how === "signs out") await call(server, tablet, "POST /auth/signout");
+    if (how === "signs out the others") await call(server, riders[0], "POST /auth/signout/others");
+    await tablets.settle();
+    await flush();
+    expect([heardOfFirst(), (await first()).lastLat]).toEqual([[1], 1]);
+
+    await call(server, riders[0], "POST /auth/signout");
+    await b.hears({ type: "member_hidden" });
+  },
+);
+
 test("a socket that is open starts to work when its user creates or joins a group", async () => {
   const riders = [await signIn(server), await signIn(server)];
   const [a, b] = [await openSocket(server, riders[0]), await openSocket(server, riders[1])];

@@ -34,7 +34,7 @@ function parse(text: string): ClientMessage {
 
 async function act({ db, hub, positions }: Live, connection: Connection, arrival: Arrival): Promise<void> {
   const message = parse(arrival.text);
-  const { userId } = connection.session;
+  const { userId, tokenHash } = connection.session;
   if (message.type === "ping") return connection.send({ type: "pong", now: Date.now() });
 
   // A seated socket's position is checked as it is written. For the rest, news from another instance may be late.
@@ -48,12 +48,19 @@ async function act({ db, hub, positions }: Live, connection: Connection, arrival
       if (connection.fenced) return;
       const ageMs = arrival.at - message.at;
       const at = ageMs >= 0 && ageMs <= TRUSTED_AGE_MS ? Math.round(message.at) : arrival.at;
-      return positions.add({ userId, version: connection.seat.version, lat: message.lat, lon: message.lon, at });
+      return positions.add({
+        userId,
+        tokenHash,
+        version: connection.seat.version,
+        lat: message.lat,
+        lon: message.lon,
+        at,
+      });
     }
     case "clip":
       return void (await addClip(db, userId, connection.seat.groupId, message));
     case "stop_sharing": {
-      const seat = await stopSharing(db, userId);
+      const seat = await stopSharing(db, userId, (from) => from !== tokenHash);
       hub.seat(connection, seat);
       // What follows on this socket was sent after the stop.
       connection.lowerFence(String(seat.version));

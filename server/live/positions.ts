@@ -8,6 +8,7 @@ import { publish, type Seat, toGroup } from "./notices";
 
 export interface Position {
   userId: string;
+  tokenHash: string;
   /** Of the sender's seat when the position arrived. */
   version: number;
   lat: number;
@@ -33,10 +34,15 @@ async function storePositions(tx: Db, batch: Position[]): Promise<void> {
     .for("update");
   const stored = await tx
     .update(memberships)
-    .set({ lastLat: sql`sent.lat`, lastLon: sql`sent.lon`, lastAt: sql`to_timestamp(sent.at / 1000)` })
+    .set({
+      lastLat: sql`sent.lat`,
+      lastLon: sql`sent.lon`,
+      lastAt: sql`to_timestamp(sent.at / 1000)`,
+      lastFrom: sql`sent."tokenHash"`,
+    })
     .from(
       sql`json_to_recordset(${JSON.stringify(newest)}::text::json)
-        as sent("userId" uuid, version integer, lat float8, lon float8, at float8)`,
+        as sent("userId" uuid, "tokenHash" text, version integer, lat float8, lon float8, at float8)`,
     )
     .where(and(eq(memberships.userId, sql`sent."userId"`), eq(memberships.version, sql`sent.version`)))
     .returning({ userId: memberships.userId, version: memberships.version, groupId: memberships.groupId });
@@ -73,13 +79,18 @@ export class PositionWriter {
   }
 }
 
-/** Erases the user's position for everyone, and gives the seat under which later ones count. */
-export function stopSharing(db: Db, userId: string): Promise<Seat> {
+/**
+ * Erases the user's position for everyone, unless `goesOn` holds for the device that sent it.
+ * Voids those on their way, and gives the seat under which later ones count.
+ */
+export function stopSharing(db: Db, userId: string, goesOn = (_tokenHash: string): boolean => false): Promise<Seat> {
   const stop = async (tx: Db): Promise<Seat> => {
     const own = eq(memberships.userId, userId);
-    const [{ groupId, lastAt }] = await tx.select().from(memberships).where(own).for("update");
-    const [notice] = await reseat(tx, own);
-    await publish(tx, groupId && lastAt ? [notice, toGroup(groupId, { type: "member_hidden", userId })] : [notice]);
+    const [{ groupId, lastAt, lastFrom }] = await tx.select().from(memberships).where(own).for("update");
+    const keepPosition = lastFrom !== null && goesOn(lastFrom);
+    const [notice] = await reseat(tx, own, {}, { keepPosition });
+    const hidden = groupId && lastAt && !keepPosition;
+    await publish(tx, hidden ? [notice, toGroup(groupId, { type: "member_hidden", userId })] : [notice]);
     return notice.seat;
   };
   return withGroupsLocked(db, stop, "shared");
