@@ -6,6 +6,7 @@ import { View } from "react-native";
 import { NoServer, UnreadableAccount } from "@/components/account/account-problems";
 import { CurrentGroup } from "@/components/group/current-group";
 import { FindGroup } from "@/components/group/find-group";
+import { TalkPanel } from "@/components/live/talk-panel";
 import { DrawerButton } from "@/components/navigation/side-drawer";
 import { Button } from "@/components/ui/button";
 import { EmptyState } from "@/components/ui/empty-state";
@@ -36,10 +37,18 @@ function GroupContent(): ReactElement {
 
 export default function GroupRoute(): ReactElement {
   const { t } = useTranslation();
+  const inGroup = useGroupStore(({ group }) => group !== null);
+  const underTabBar = <View style={{ height: TAB_BAR.height + TAB_BAR.margin }} />;
+  const footer = inGroup && (
+    <>
+      <TalkPanel />
+      {underTabBar}
+    </>
+  );
   return (
-    <Screen title={t("group.title")} action={<DrawerButton />}>
+    <Screen title={t("group.title")} action={<DrawerButton />} footer={footer}>
       <GroupContent />
-      <View style={{ height: TAB_BAR.height }} />
+      {!inGroup && underTabBar}
     </Screen>
   );
 }

@@ -24,16 +24,7 @@ export default function LibraryRoute(): ReactElement {
     <Screen
       title={t("library.title")}
       scroll={false}
-      action={
-        !empty && (
-          <Button
-            icon="download-outline"
-            label={t("library.importGpx")}
-            className="max-w-[60%]"
-            onPress={chooseGpxFiles}
-          />
-        )
-      }
+      action={!empty && <Button icon="download-outline" label={t("library.importGpx")} onPress={chooseGpxFiles} />}
     >
       {problem !== null && <LibraryProblem problem={problem} />}
       {empty ? (

@@ -3,7 +3,7 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
 import { SharingToggle } from "@/components/live/sharing-toggle";
-import { TalkPanel } from "@/components/live/talk-panel";
+import { ChannelCard } from "@/components/live/talk-panel";
 import { Button } from "@/components/ui/button";
 import { FrostedCard } from "@/components/ui/frosted-card";
 import { attempt } from "@/hooks/attempt";
@@ -43,9 +43,7 @@ export function CurrentGroup({ group, userId }: { group: Group; userId: string }
         <SharingToggle />
       </FrostedCard>
       <MemberList group={group} userId={userId} />
-      <FrostedCard>
-        <TalkPanel />
-      </FrostedCard>
+      <ChannelCard />
       <Button kind="plain" icon="exit-outline" label={t("group.leave.action")} onPress={leave} />
       {isOwner && (
         <Button

@@ -21,8 +21,9 @@ export function ImportFileCard({ file }: { file: ImportPreview }): ReactElement 
   const { t } = useTranslation();
   const palette = usePalette();
   const units = useUnits();
+  // A line may break between counts, but not between a number and its noun.
   const counts = COUNTS.filter((name) => file[name] > 0).map((name) =>
-    t(`library.count.${name}`, { count: file[name] }),
+    t(`library.count.${name}`, { count: file[name] }).replace(" ", "\u00a0"),
   );
   return (
     <FrostedCard>

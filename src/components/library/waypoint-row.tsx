@@ -19,6 +19,9 @@ export function WaypointRow({ waypoint, onMore }: { waypoint: Waypoint; onMore()
   const { t } = useTranslation();
   const units = useUnits();
   const { id, category, speedLimitKmh, alertOn, alertRadiusM } = waypoint;
+  // With no name, the title is the category already.
+  const kind = waypoint.name === "" ? null : categoryName(waypoint);
+  const detail = speedLimitKmh === null ? kind : writeQuantity(limitSpeed(speedLimitKmh, units));
   return (
     <LibraryRow
       name={waypointTitle(waypoint)}
@@ -29,9 +32,11 @@ export function WaypointRow({ waypoint, onMore }: { waypoint: Waypoint; onMore()
       setVisible={(visible) => updateWaypoints([id], { visible })}
     >
       <View className="flex-row flex-wrap gap-x-3">
-        <AppText variant="small" tone="muted">
-          {speedLimitKmh === null ? categoryName(waypoint) : writeQuantity(limitSpeed(speedLimitKmh, units))}
-        </AppText>
+        {detail !== null && (
+          <AppText variant="small" tone="muted">
+            {detail}
+          </AppText>
+        )}
         <IconFact
           icon={alertOn ? "notifications-outline" : "notifications-off-outline"}
           meaning={t("waypoints.radius.label")}

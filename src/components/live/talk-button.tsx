@@ -13,8 +13,8 @@ import { FIXED_COLORS } from "@/theme/palette";
 import { useHoldToTalk } from "./use-hold-to-talk";
 
 const LOOKS = {
-  map: { box: "h-14 w-20 rounded-full", iconSize: 24, variant: "caption" },
-  panel: { box: "min-h-24 rounded-2xl p-3", iconSize: 32, variant: "strong" },
+  map: { box: "h-14 w-20 min-w-14 shrink rounded-full", content: "", variant: "caption" },
+  panel: { box: "min-h-16 rounded-2xl px-3 py-1", content: "flex-row gap-2", variant: "strong" },
 } as const;
 
 function SecondsLeft(): number {
@@ -26,7 +26,7 @@ export function TalkButton({ look }: { look: keyof typeof LOOKS }): ReactElement
   const hold = useHoldToTalk();
   const listening = useLiveStore((live) => live.microphone === "listening");
   const mutedOnMap = useLiveStore((live) => live.muted) && look === "map";
-  const { box, iconSize, variant } = LOOKS[look];
+  const { box, content, variant } = LOOKS[look];
   const idleText = look === "panel" ? "hold" : mutedOnMap ? "muted" : "short";
   return (
     <Pressable
@@ -34,17 +34,17 @@ export function TalkButton({ look }: { look: keyof typeof LOOKS }): ReactElement
       className={`select-none items-center justify-center border-2 ${box} ${listening ? "border-on-gold bg-gold" : "border-gold bg-chip active:opacity-70"}`}
     >
       {/* A browser loses the end of a touch that began on something since redrawn. */}
-      <View pointerEvents="none" className="items-center">
+      <View pointerEvents="none" className={`max-w-full items-center ${content}`}>
         <Icon
           name={listening ? "mic" : mutedOnMap ? "volume-mute" : "radio"}
-          size={iconSize}
+          size={24}
           color={listening ? FIXED_COLORS.onGold : FIXED_COLORS.onDark}
         />
         <AppText
           variant={variant}
           tone={listening ? "onGold" : "onDark"}
           allowFontScaling={look === "panel"}
-          className="text-center"
+          className="shrink text-center"
         >
           {listening ? <SecondsLeft /> : t(`live.talk.${idleText}`)}
         </AppText>

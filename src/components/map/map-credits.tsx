@@ -18,7 +18,7 @@ export function MapCredits(): ReactElement | null {
   const beyond = useMapStore(({ focus: { lat, lon } }) => reach !== null && !boxHolds(reach, [lon, lat, lon, lat]));
   if (!credits) return null;
   return (
-    <View pointerEvents="none" className="max-w-full self-start rounded-md bg-chip px-1.5">
+    <View pointerEvents="none" className="shrink rounded-md bg-chip px-1.5">
       <AppText variant="caption" tone="onDark" numberOfLines={1} maxFontSizeMultiplier={1.2}>
         {beyond ? `${t("offline.beyondMap")} · ${credits}` : credits}
       </AppText>

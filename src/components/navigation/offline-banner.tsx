@@ -1,5 +1,6 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
+import { View } from "react-native";
 
 import { AppText } from "@/components/ui/app-text";
 import { Icon } from "@/components/ui/icon";
@@ -17,5 +18,24 @@ export function OfflineBanner(): ReactElement | null {
         {t("shell.offline")}
       </AppText>
     </MapChip>
+  );
+}
+
+/** Stands in for the banner on a ride, where no signal is the usual state and the map needs the room. */
+export function OfflineTag(): ReactElement | null {
+  const { t } = useTranslation();
+  if (useNetworkStore((network) => network.online)) return null;
+  return (
+    <View
+      accessible
+      role="status"
+      aria-label={t("shell.offline")}
+      className="flex-row items-center gap-1 rounded-md bg-gold px-1.5"
+    >
+      <Icon name="cloud-offline" size={13} color={FIXED_COLORS.onGold} />
+      <AppText variant="caption" tone="onGold" maxFontSizeMultiplier={1.2}>
+        {t("shell.offlineTag")}
+      </AppText>
+    </View>
   );
 }

@@ -1,3 +1,4 @@
+import Constants from "expo-constants";
 import { router } from "expo-router";
 import { type ComponentProps, type ReactElement, useEffect, useState } from "react";
 import { useTranslation } from "react-i18next";
@@ -56,6 +57,11 @@ function SideDrawer({ onClose }: { onClose(): void }): ReactElement {
               </Pressable>
             ))}
           </ScrollView>
+          <View className="border-t border-hairline px-5 py-4">
+            <AppText variant="small" tone="muted">
+              {Constants.expoConfig?.name} {Constants.expoConfig?.version}
+            </AppText>
+          </View>
         </View>
       </Animated.View>
     </ModalLayer>

@@ -1,6 +1,6 @@
 import { BottomSheetScrollView } from "@gorhom/bottom-sheet";
 import { useIsFocused } from "expo-router";
-import { type ReactElement, useEffect, useRef } from "react";
+import { type ReactElement, useEffect, useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { ActivityIndicator, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
@@ -23,10 +23,12 @@ import { PlanFigures } from "./plan-figures";
 import { SheetFrame } from "./sheet-frame";
 import { useRouteActions } from "./use-route-actions";
 
-function Header({ pin }: { pin: Pin }): ReactElement {
+function Header({ pin, droppedAtZoom }: { pin: Pin; droppedAtZoom: number }): ReactElement {
   const { t } = useTranslation();
   const addWaypoint = (): void => {
     endPlanning();
+    // The map has zoomed out to the route, which is of no use to someone marking one hazard after another.
+    if (pin.name === undefined && !useMapStore.getState().tracking) showOnMap({ ...pin, zoom: droppedAtZoom });
     addWaypointAt(pin);
   };
   return (
@@ -66,6 +68,7 @@ function RoutePlanner({ pin }: { pin: Pin }): ReactElement | null {
   const focused = useIsFocused();
   const { t } = useTranslation();
   const { bottom } = useSafeAreaInsets();
+  const [droppedAtZoom] = useState(() => useMapStore.getState().zoom);
   const planning = usePlannedRoute(pin);
   const { route, finding, hindrance } = planning;
   const fuel = useFuelPlan(route);
@@ -93,7 +96,7 @@ function RoutePlanner({ pin }: { pin: Pin }): ReactElement | null {
   return (
     <SheetFrame>
       <View className="flex-1" style={{ paddingBottom: Math.max(bottom, 8) }}>
-        <Header pin={pin} />
+        <Header pin={pin} droppedAtZoom={droppedAtZoom} />
         <BottomSheetScrollView>
           <View className="gap-2 px-4 pb-2">
             <PillChoice
@@ -130,7 +133,7 @@ function RoutePlanner({ pin }: { pin: Pin }): ReactElement | null {
             </View>
           </View>
         </BottomSheetScrollView>
-        <View className="flex-row gap-2 border-t border-hairline px-4 pt-2">
+        <View className="flex-row flex-wrap gap-2 border-t border-hairline px-4 pt-2">
           {needsStart ? (
             <Button large className="flex-1" icon="pin" label={t("planning.route.startHere")} onPress={startHere} />
           ) : (
@@ -138,6 +141,7 @@ function RoutePlanner({ pin }: { pin: Pin }): ReactElement | null {
               <Button
                 large
                 kind="plain"
+                className="grow"
                 icon={saved ? "checkmark" : "bookmark-outline"}
                 label={t(saved ? "planning.route.saved" : "common.save")}
                 disabled={!route || waiting || saved}
@@ -145,7 +149,7 @@ function RoutePlanner({ pin }: { pin: Pin }): ReactElement | null {
               />
               <Button
                 large
-                className="flex-1"
+                className="grow-[9]"
                 icon="navigate"
                 label={t("planning.route.navigate")}
                 disabled={!route || waiting}

@@ -17,12 +17,11 @@ import { FIGURE_SCALE_LIMIT } from "./figure";
 
 const MOST_SHOWN = 3;
 
-/** The next waypoint along the followed line by name, and those after it by icon. Not the one on the hazard card. */
+/** The next waypoint along the followed line by name, and those after it by icon. */
 export function AheadStrip(): ReactElement | null {
   const { t } = useTranslation();
   const units = useUnits();
-  const carded = useRideStore((ride) => shownRide(ride).hazard?.waypoint.id);
-  const ahead = useRideStore((ride) => shownRide(ride).ahead).filter(({ waypoint }) => waypoint.id !== carded);
+  const ahead = useRideStore((ride) => shownRide(ride).ahead);
   if (ahead.length === 0) return null;
   return (
     <MapChip className="flex-row items-center gap-2.5 py-1 pl-1 pr-2.5">

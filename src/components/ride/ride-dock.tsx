@@ -1,5 +1,5 @@
 import { router } from "expo-router";
-import { type ReactElement, useState } from "react";
+import { type ReactElement, useEffect, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { useShallow } from "zustand/react/shallow";
@@ -13,7 +13,6 @@ import { usePlanStore } from "@/store/plan-store";
 import { shownRide, useRideStore } from "@/store/ride-store";
 import { stopAlertsOnly } from "@/tasks/ride-control";
 
-import { AheadStrip } from "./ahead-strip";
 import { Banner } from "./banner";
 import type { Foldable } from "./fold-row";
 import { FollowPanel } from "./follow-panel";
@@ -69,6 +68,14 @@ export function RideDock(): ReactElement {
   );
   const startSet = usePlanStore((plan) => plan.start !== null);
   const [opened, setOpened] = useState<Panel | null>(null);
+  // An open panel and the hazard card together would leave too little map.
+  useEffect(
+    () =>
+      useRideStore.subscribe(({ live }, before) => {
+        if (live.hazard && !before.live.hazard) setOpened(null);
+      }),
+    [],
+  );
   const fold = (panel: Panel): Foldable => ({
     open: opened === panel,
     onToggle: () => setOpened(opened === panel ? null : panel),
@@ -77,7 +84,6 @@ export function RideDock(): ReactElement {
   return (
     <>
       {startSet && <StartBanner />}
-      <AheadStrip />
       {following && <FollowPanel {...fold("follow")} />}
       {!previewing && <RecordingPanel {...fold("recording")} />}
       {alertsOnly && !previewing && (

@@ -6,7 +6,7 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { MapTalkButton } from "@/components/live/talk-button";
 import { TalkerChip } from "@/components/live/talker-chip";
 import { MapCredits } from "@/components/map/map-credits";
-import { OfflineBanner } from "@/components/navigation/offline-banner";
+import { OfflineBanner, OfflineTag } from "@/components/navigation/offline-banner";
 import { DrawerButton } from "@/components/navigation/side-drawer";
 import { SearchButton } from "@/components/plan/search-button";
 import { RoundButton } from "@/components/ui/round-button";
@@ -15,8 +15,9 @@ import { useStartRide } from "@/hooks/use-start-ride";
 import { useTabBarInset } from "@/hooks/use-tab-bar-inset";
 import { setClearance, trackRider, useMapStore } from "@/store/map-store";
 import { usePlanStore } from "@/store/plan-store";
-import { useRideStore } from "@/store/ride-store";
+import { shownRide, useRideStore } from "@/store/ride-store";
 
+import { AheadStrip } from "./ahead-strip";
 import { AlertsChip } from "./alerts-chip";
 import { Banner } from "./banner";
 import { HazardCard } from "./hazard-card";
@@ -52,8 +53,9 @@ export function RideOverlay(): ReactElement {
   const bottom = planning ? sheetDp : tabBarDp;
   const { record } = useStartRide();
   const previewing = useRideStore((ride) => ride.preview !== null);
-  // The hazard card takes the top row's place, which leaves more of the map clear.
+  // The hazard card takes the place of the top row and the strip, so the map and its buttons stay where they were.
   const alerting = useRideStore((ride) => ride.live.hazard !== null);
+  const docked = useRideStore((ride) => Boolean(shownRide(ride).followed || ride.recording));
   const ridingUnrecorded = useRideStore((ride) => !ride.recording && Boolean(ride.live.followed || ride.alertsOnly));
 
   useEffect(() => {
@@ -97,31 +99,39 @@ export function RideOverlay(): ReactElement {
       )}
       <ScrollView className="grow-0" contentContainerClassName="gap-1.5">
         <HazardCard />
+        {!alerting && !planning && <AheadStrip />}
         <RideBanners />
-        <OfflineBanner />
+        {!docked && <OfflineBanner />}
       </ScrollView>
       <View
         pointerEvents="box-none"
+        testID="clear-map"
         onLayout={({ nativeEvent }) => setClear(nativeEvent.layout)}
-        className="min-h-[120px] flex-1 justify-between"
+        className={`flex-1 justify-between ${planning ? "min-h-14" : "min-h-[120px]"}`}
       >
         <SideButtons heightDp={alerting ? 0 : (clear?.height || Infinity) - FOOT_ROW_DP} />
         {!planning && (
-          <View pointerEvents="box-none" className="flex-row gap-2">
-            <MapTalkButton />
-            {!previewing && ridingUnrecorded && (
-              <RoundButton look="map" active icon="radio-button-on" label={t("ride.record.start")} onPress={record} />
-            )}
-            <View pointerEvents="none" className="flex-1" />
-            {!previewing && <VoiceButton />}
-            {!previewing && <MarkHereButton />}
-            <CameraButton />
+          <View pointerEvents="box-none" className="flex-row justify-between gap-1.5">
+            <View pointerEvents="box-none" className="shrink flex-row gap-1.5">
+              <MapTalkButton />
+              {!previewing && ridingUnrecorded && (
+                <RoundButton look="map" active icon="radio-button-on" label={t("ride.record.start")} onPress={record} />
+              )}
+            </View>
+            <View pointerEvents="box-none" className="flex-row gap-1.5">
+              {!previewing && <VoiceButton />}
+              {!previewing && <MarkHereButton />}
+              <CameraButton />
+            </View>
             <TalkerChip />
           </View>
         )}
       </View>
       <View className="gap-1">
-        <MapCredits />
+        <View pointerEvents="none" className="flex-row gap-1">
+          {docked && <OfflineTag />}
+          <MapCredits />
+        </View>
         {!planning && <RideDock />}
       </View>
     </View>

@@ -77,11 +77,11 @@ export function SaveRecordingForm(): ReactElement {
       back
       title={t("ride.save.title")}
       footer={
-        <View className="flex-row gap-2">
+        <View className="flex-row flex-wrap gap-2">
           {discardButton}
           <Button
             large
-            className="flex-1"
+            className="grow"
             icon="checkmark"
             label={t("common.save")}
             busy={formState.isSubmitting}

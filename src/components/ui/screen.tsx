@@ -31,9 +31,9 @@ export function Screen({ title, back, action, footer, scroll = true, children }:
   return (
     <View className="flex-1 bg-background" style={{ paddingTop: top, paddingLeft: left, paddingRight: right }}>
       <KeyboardAvoidingView behavior="padding" className="w-full max-w-2xl flex-1 self-center">
-        <View className="min-h-[72px] flex-row items-center gap-3 px-4 py-3">
+        <View className="min-h-[72px] flex-row flex-wrap items-center content-center gap-3 px-4 py-3">
           {back && <RoundButton icon="arrow-back" label={t("common.back")} onPress={leaveScreen} />}
-          <AppText role="heading" variant={back ? "heading" : "title"} className="flex-1">
+          <AppText role="heading" variant={back ? "heading" : "title"} className={back ? "flex-1" : "grow"}>
             {title}
           </AppText>
           {action}

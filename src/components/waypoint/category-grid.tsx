@@ -31,7 +31,12 @@ export function CategoryGrid({ value, onChange, offerVoice }: CategoryGridProps)
             className={`grow basis-[30%] items-center gap-1 rounded-2xl active:opacity-70 ${chosen ? "border-2 border-accent bg-gold/25 px-0 py-2" : "border border-hairline bg-surface px-px py-[9px]"}`}
           >
             <CategoryBadge category={category} size={32} />
-            <AppText variant={chosen ? "label" : "small"} className="text-center">
+            <AppText
+              variant={chosen ? "label" : "small"}
+              numberOfLines={1}
+              adjustsFontSizeToFit
+              className="max-w-full text-center"
+            >
               {label}
             </AppText>
           </Pressable>

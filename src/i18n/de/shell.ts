@@ -1,6 +1,7 @@
 export const shell = {
   menu: "Menü",
   offline: "Offline. GPS und Warnungen laufen.",
+  offlineTag: "Offline",
   crash: {
     title: "Diese Ansicht ist abgestürzt",
     body: "Deine Bibliothek ist sicher. Versuche es erneut und starte notfalls die App neu.",

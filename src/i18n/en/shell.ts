@@ -1,6 +1,7 @@
 export const shell = {
   menu: "Menu",
   offline: "Offline. GPS and alerts still work.",
+  offlineTag: "Offline",
   crash: {
     title: "This screen stopped working",
     body: "Your library is safe. Try again, and restart the app if this comes back.",

@@ -1,6 +1,7 @@
 export const shell = {
   menu: "Menu",
   offline: "Hors ligne. GPS et alertes actifs.",
+  offlineTag: "Hors ligne",
   crash: {
     title: "Cet écran ne fonctionne plus",
     body: "Votre bibliothèque est intacte. Réessayez, et relancez l'appli si cela revient.",
