@@ -7,7 +7,7 @@ import type { Fix, LatLon, Polyline } from "@/types/geo";
 export type Metres = readonly [east: number, north: number];
 
 export const HOME: LatLon = { lat: 31.1, lon: -4.01 };
-export const SET_OFF_AT = Date.UTC(2026, 2, 14, 7);
+const SET_OFF_AT = Date.UTC(2026, 2, 14, 7);
 
 /** One second of a ride, as it truly was. */
 export interface Moment {

@@ -1,5 +1,4 @@
 import { moveBy } from "@/lib/geo/sphere";
-import { PolylineBuilder } from "@/lib/geo/polyline-builder";
 import { waypointWithDefaults } from "@/lib/library/content";
 import { cuesFor } from "@/lib/ride/cues";
 import { DEFAULT_PREFERENCES } from "@/constants/settings";
@@ -7,7 +6,9 @@ import { MemoryDisk } from "@/services/storage/memory-disk";
 import { restoreRide } from "@/tasks/restore-ride";
 import { RideSession } from "@/tasks/ride-session";
 
-export const ORIGIN = { lat: 31.2, lon: -5.6 };
+import { lineThrough } from "./ride-simulator";
+
+const ORIGIN = { lat: 31.2, lon: -5.6 };
 export const DAWN = Date.UTC(2026, 4, 9, 6);
 
 export const spot = (eastM, northM) => moveBy(ORIGIN, eastM, northM);
@@ -15,12 +16,6 @@ export const spot = (eastM, northM) => moveBy(ORIGIN, eastM, northM);
 export function hazardAt(name, eastM, northM, fields = {}) {
   const sourceFile = { id: "file", name: "hazards.gpx" };
   return waypointWithDefaults({ ...spot(eastM, northM), name, category: "danger", sourceFile, ...fields }, name);
-}
-
-export function lineThrough(points) {
-  const builder = new PolylineBuilder();
-  for (const [eastM, northM] of points) builder.add(spot(eastM, northM).lat, spot(eastM, northM).lon);
-  return builder.build();
 }
 
 /** A ride session on a memory disk, driven in metres east and north of ORIGIN, one fix a second. */
@@ -51,7 +46,7 @@ export class TestRide {
   }
 
   follow(points, id = "trail") {
-    this.lines.set(id, lineThrough(points));
+    this.lines.set(id, lineThrough([points], ORIGIN));
     return this.session.follow(id, this.lines.get(id));
   }
 

@@ -18,7 +18,7 @@ export const fuelQuerySchema = z.object({
     .refine(([, south, , north]) => south <= north, "south must not be above north"),
 });
 
-export const fuelStationSchema = latLonSchema.extend({
+const fuelStationSchema = latLonSchema.extend({
   id: z.string(),
   /** Empty when the map gives no name, brand or operator. */
   name: z.string(),

@@ -6,7 +6,7 @@ export const MAX_QUERY_LENGTH = 100;
 
 export const searchQuerySchema = z.object({ q: z.string().trim().min(1).max(MAX_QUERY_LENGTH) });
 
-export const placeSchema = latLonSchema.extend({
+const placeSchema = latLonSchema.extend({
   id: z.string(),
   name: z.string(),
   kind: z.enum(["settlement", "area", "peak", "pass", "water", "fuel", "camp", "poi", "road", "track"]),

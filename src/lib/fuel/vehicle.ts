@@ -1,7 +1,7 @@
 import { z } from "zod";
 
 export const RANGE_KM = { min: 20, max: 3000 };
-export const MAX_RESERVE_PCT = 50;
+const MAX_RESERVE_PCT = 50;
 
 export const vehicleSchema = z.object({
   rangeKm: z.number().min(RANGE_KM.min).max(RANGE_KM.max),

@@ -49,7 +49,7 @@ export function headingBetween(from: LatLon, to: LatLon): number {
 }
 
 /** How far along the leg from A to B (0 to 1) it passes nearest to the origin of a flat map. */
-export function nearestShare(eastA: number, northA: number, eastB: number, northB: number): number {
+function nearestShare(eastA: number, northA: number, eastB: number, northB: number): number {
   const east = eastB - eastA;
   const north = northB - northA;
   const squared = east * east + north * north;

@@ -33,7 +33,7 @@ export function cutLine(line: Polyline, isFull: (first: number, last: number) =>
   return pieces;
 }
 
-export function simplifyPiece({ lat, lon }: Polyline, { first, last }: Piece, toleranceM: number): Position[] {
+function simplifyPiece({ lat, lon }: Polyline, { first, last }: Piece, toleranceM: number): Position[] {
   const squeeze = Math.cos(lat[first] * RADIANS_PER_DEGREE);
   const points: { x: number; y: number }[] = [];
   let unbrokenLon = lon[first];

@@ -1,3 +1,5 @@
+import { joinBytes } from "@/lib/bytes/join-bytes";
+
 import type { Disk, KeyValues } from "./disk";
 
 const encoder = new TextEncoder();
@@ -9,14 +11,7 @@ export class MemoryDisk implements Disk {
 
   async read(name: string): Promise<Uint8Array | null> {
     const pieces = this.files.get(name);
-    if (!pieces) return null;
-    const whole = new Uint8Array(pieces.reduce((size, piece) => size + piece.length, 0));
-    let offset = 0;
-    for (const piece of pieces) {
-      whole.set(piece, offset);
-      offset += piece.length;
-    }
-    return whole;
+    return pieces ? joinBytes(pieces) : null;
   }
 
   async write(name: string, content: Uint8Array | string): Promise<void> {
