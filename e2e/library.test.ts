@@ -51,7 +51,7 @@ test("the list of 1,000 tracks draws their shapes and reads no line file", async
   await page.addInitScript(`{
     const { getAll } = IDBObjectStore.prototype;
     IDBObjectStore.prototype.getAll = function (range) {
-      fileRead(range.lower[0]);
+      if (this.name === "files") fileRead(range.lower[0]);
       return getAll.call(this, range);
     };
   }`);

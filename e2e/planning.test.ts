@@ -12,7 +12,11 @@ const button = (page: Page, name: string | RegExp) => page.getByRole("button", {
 
 async function longPress(page: Page, x: number, y: number) {
   await page.getByText("Made-up valley, not a real place").waitFor();
-  await page.mouse.click(x, y, { delay: 900 });
+  // Held until it takes: a busy page can get both ends of a timed press at once.
+  await page.mouse.move(x, y);
+  await page.mouse.down();
+  await button(page, "Remove the pin").waitFor();
+  await page.mouse.up();
 }
 
 async function dirtPct(page: Page) {
