@@ -101,3 +101,21 @@ test("a new phone recovers the name and the group, and a sign-out with no signal
   await old.page.reload();
   expect(await shownCode(old)).toBe(code);
 });
+
+test("a new phone signs out a lost one, and stays in the group", async () => {
+  const server = await startGroupServer();
+  const lost = await openRider(server, "Ana");
+  const code = await createGroup(lost, "Dunes");
+
+  const fresh = await openApp({ path: server.groupUrl });
+  await field(fresh, "SMS code").fill(await askForCode(fresh, server, lost.phone));
+  await shownCode(fresh);
+  await button(fresh, "Menu").click();
+  await button(fresh, "Account").click();
+  await pressAndConfirm(fresh, "Sign out other devices");
+  await fresh.page.getByText("Other devices are signed out").waitFor();
+
+  await button(lost, "Sign in").waitFor();
+  await fresh.page.goto(server.groupUrl);
+  expect(await shownCode(fresh)).toBe(code);
+});

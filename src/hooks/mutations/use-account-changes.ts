@@ -1,5 +1,5 @@
 import { translator } from "@/i18n/translator";
-import { requestSmsCode } from "@/services/backend/account.service";
+import { requestSmsCode, revokeOtherTokens } from "@/services/backend/account.service";
 import { changeDisplayName, signInWithCode } from "@/store/account-store";
 
 import { type ServerChange, useServerChange } from "./use-server-change";
@@ -10,3 +10,6 @@ export const useCheckCode = (phone: string): ServerChange =>
   useServerChange(translator.t("account.code.failed"), (code) => signInWithCode(phone, code));
 
 export const useChangeName = (): ServerChange => useServerChange(translator.t("common.saveFailed"), changeDisplayName);
+
+export const useSignOutOthers = (): ServerChange =>
+  useServerChange(translator.t("account.signOutOthers.failed"), revokeOtherTokens);

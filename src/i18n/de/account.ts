@@ -37,6 +37,13 @@ export const account = {
     invalid: "Gib einen Namen mit 1 bis {{most}} Zeichen in einer Zeile ein.",
     later: "Später",
   },
+  signOutOthers: {
+    action: "Andere Geräte abmelden",
+    title: "Andere Geräte abmelden?",
+    body: "Nutze das, wenn du ein Handy verloren hast. Jedes braucht zum Anmelden einen neuen SMS-Code. Dieses bleibt angemeldet.",
+    done: "Andere Geräte sind abgemeldet",
+    failed: "Abmelden fehlgeschlagen",
+  },
   signOut: {
     action: "Abmelden",
     title: "Abmelden?",

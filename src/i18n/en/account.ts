@@ -37,6 +37,13 @@ export const account = {
     invalid: "Enter a name of 1 to {{most}} characters, on one line.",
     later: "Not now",
   },
+  signOutOthers: {
+    action: "Sign out other devices",
+    title: "Sign out other devices?",
+    body: "Use this if you have lost a phone. Each will need a new SMS code to sign in again. This one stays signed in.",
+    done: "Other devices are signed out",
+    failed: "Couldn't sign them out",
+  },
   signOut: {
     action: "Sign out",
     title: "Sign out?",

@@ -37,6 +37,13 @@ export const account = {
     invalid: "Escribe un nombre de 1 a {{most}} caracteres, en una línea.",
     later: "Ahora no",
   },
+  signOutOthers: {
+    action: "Cerrar otras sesiones",
+    title: "¿Cerrar las otras sesiones?",
+    body: "Úsalo si has perdido un teléfono. Cada dispositivo necesitará un nuevo código SMS para entrar. Este sigue con la sesión abierta.",
+    done: "Las otras sesiones están cerradas",
+    failed: "No se pudieron cerrar",
+  },
   signOut: {
     action: "Cerrar sesión",
     title: "¿Cerrar sesión?",

@@ -37,6 +37,13 @@ export const account = {
     invalid: "Saisissez un nom de 1 à {{most}} caractères, sur une ligne.",
     later: "Plus tard",
   },
+  signOutOthers: {
+    action: "Déconnecter les autres appareils",
+    title: "Déconnecter les autres appareils ?",
+    body: "Utile si vous avez perdu un téléphone. Il leur faudra un nouveau code SMS pour se reconnecter. Celui-ci reste connecté.",
+    done: "Les autres appareils sont déconnectés",
+    failed: "Impossible de les déconnecter",
+  },
   signOut: {
     action: "Se déconnecter",
     title: "Se déconnecter ?",

@@ -37,6 +37,13 @@ export const account = {
     invalid: "Digite um nome de 1 a {{most}} caracteres, em uma linha.",
     later: "Agora não",
   },
+  signOutOthers: {
+    action: "Sair dos outros aparelhos",
+    title: "Sair dos outros aparelhos?",
+    body: "Use se você perdeu um celular. Cada um vai precisar de um novo código por SMS para entrar. Este continua conectado.",
+    done: "Você saiu dos outros aparelhos",
+    failed: "Não foi possível sair deles",
+  },
   signOut: {
     action: "Sair da conta",
     title: "Sair da conta?",

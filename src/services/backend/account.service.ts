@@ -26,6 +26,10 @@ export async function revokeToken(token: string): Promise<void> {
   readEmptyReply(await http.post("/auth/signout", {}, withToken(token)));
 }
 
+export async function revokeOtherTokens(token: string): Promise<void> {
+  readEmptyReply(await http.post("/auth/signout/others", {}, withToken(token)));
+}
+
 export async function fetchProfile(token?: string): Promise<Profile> {
   return readReply(profileSchema, await http.get("/me", withToken(token)));
 }
