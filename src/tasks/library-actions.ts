@@ -2,8 +2,9 @@ import { gpxFileName } from "@/lib/gpx/file-name";
 import { writeGpx } from "@/lib/gpx/write-gpx";
 import { waypointsOf } from "@/lib/library/belonging";
 import type { NewLine } from "@/lib/library/content";
-import { createPacer } from "@/services/pacer";
+import { ownHazardsOn } from "@/lib/library/hazards-on-line";
 import { shareGpx } from "@/services/library/share-gpx";
+import { createPacer } from "@/services/pacer";
 import { loadLine, removeFromLibrary, useLibraryStore } from "@/store/library-store";
 import { useRideStore } from "@/store/ride-store";
 import type { Trail, Waypoint } from "@/types/library";
@@ -18,7 +19,9 @@ export async function exportAsGpx(title: string, waypoints: Waypoint[], lines: N
 export async function exportTrail(trail: Trail): Promise<void> {
   const { id, kind, name, notes } = trail;
   const line = await loadLine(id);
-  await exportAsGpx(name, waypointsOf(trail, useLibraryStore.getState().waypoints), [{ kind, name, notes, line }]);
+  const { waypoints } = useLibraryStore.getState();
+  const along = new Set([...waypointsOf(trail, waypoints), ...(await ownHazardsOn(line, waypoints, createPacer()))]);
+  await exportAsGpx(name, [...along], [{ kind, name, notes, line }]);
 }
 
 /** Stops following or previewing it first, so that no stored ride names a trail that is gone. */

@@ -47,3 +47,18 @@ test("a file's waypoints are offered for deletion only with the last of its trac
     await app.press(label);
   expect(stored()).toEqual([]);
 });
+
+test("a track is shared with the rider's own hazards on it, and none of their other waypoints", async () => {
+  const app = await withImport(track("Mesa"));
+  const { newWaypoint, saveWaypoint } = jest.requireActual("@/store/library-store");
+  for (const fields of [
+    { name: "Rut", category: "washout", lon: -109.5002 },
+    { name: "Far cliff", category: "danger", lon: -109.51 },
+    { name: "Home", category: "other", lon: -109.5 },
+  ]) {
+    await app.run(() => saveWaypoint(newWaypoint({ lat: 38.505, ...fields })));
+  }
+  for (const label of ["Mesa", "Export or share"]) await app.press(label);
+  const names = [...phone.device.sharedOut[0].text.matchAll(/<wpt[^>]*><name>([^<]*)/g)].map(([, name]) => name);
+  expect(names).toEqual(["Rut"]);
+});
