@@ -4,6 +4,7 @@ import { View } from "react-native";
 
 import { AppText } from "@/components/ui/app-text";
 import { Icon } from "@/components/ui/icon";
+import { TILE_DP } from "@/constants/map";
 import { useMembers } from "@/hooks/use-members";
 import { columnOfLon, rowOfLat } from "@/lib/corridor/tile-grid";
 import { useAccountStore } from "@/store/account-store";
@@ -20,7 +21,6 @@ interface MemberMarkerProps extends LatLon {
   staleMin: number | null;
 }
 
-const TILE_DP = 512;
 /** From this near, a name could lie over the rider's own arrow. */
 const CROWDING_DP = 64;
 

@@ -5,7 +5,6 @@ import { AppText } from "@/components/ui/app-text";
 import { Button } from "@/components/ui/button";
 import { FrostedCard } from "@/components/ui/frosted-card";
 import { Note } from "@/components/ui/note";
-import { PillChoice } from "@/components/ui/pill-choice";
 import { RoundButton } from "@/components/ui/round-button";
 import { Sheet } from "@/components/ui/sheet";
 import { ToggleRow } from "@/components/ui/toggle-row";
@@ -19,6 +18,8 @@ import { SERVER_URL } from "@/services/backend/address";
 import { failedWith } from "@/services/backend/backend-error";
 import { changeLayers, useLayersStore } from "@/store/layers-store";
 import { showOnMap } from "@/store/map-store";
+
+import { BaseMapChoice } from "./base-map-choice";
 
 function FuelSwitch(): ReactElement {
   const { t } = useTranslation();
@@ -44,16 +45,7 @@ function LayersSheet({ onClose }: { onClose(): void }): ReactElement {
   const region = useRegion();
   return (
     <Sheet visible title={t("planning.layers.title")} onClose={onClose}>
-      <PillChoice
-        large
-        label={t("planning.layers.style")}
-        options={[
-          { value: "topo", icon: "map", label: t("planning.layers.topo") },
-          { value: "satellite", icon: "earth", label: t("planning.layers.satellite") },
-        ]}
-        value={isPending ? variables : shown}
-        onChange={choose}
-      />
+      <BaseMapChoice large value={isPending ? variables : shown} onChange={choose} />
       {failedWith(error, "noImagery") && <Note kind="warning" text={t("planning.layers.noImagery")} />}
       {SERVER_URL ? <FuelSwitch /> : !style && <Note kind="warning" text={t("planning.layers.noMap")} />}
       {region && (

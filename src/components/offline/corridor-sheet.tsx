@@ -2,6 +2,7 @@ import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
+import { BaseMapChoice } from "@/components/map/base-map-choice";
 import { AppText } from "@/components/ui/app-text";
 import { Button } from "@/components/ui/button";
 import { FrostedCard } from "@/components/ui/frosted-card";
@@ -18,12 +19,9 @@ import { useOfflineStore } from "@/store/offline-store";
 import { orderCorridor } from "@/tasks/offline-downloads";
 import type { Trail } from "@/types/library";
 import { CORRIDOR_WIDTHS_KM, type CorridorWidthKm } from "@/types/offline";
-import { BASE_MAPS } from "@/types/settings";
 
 import { CorridorEstimate } from "./corridor-estimate";
 import { GIGABYTE, writeSize, writeWidth } from "./figures";
-
-const STYLE_ICONS = { topo: "map", satellite: "earth" } as const;
 
 interface CorridorSheetProps {
   trail: Trail;
@@ -85,12 +83,7 @@ export function CorridorSheet({ trail, onClose, onOrdered }: CorridorSheetProps)
         onChange={setWidthKm}
       />
       <AppText variant="label">{t("planning.layers.style")}</AppText>
-      <PillChoice
-        label={t("planning.layers.style")}
-        options={BASE_MAPS.map((value) => ({ value, icon: STYLE_ICONS[value], label: t(`planning.layers.${value}`) }))}
-        value={style}
-        onChange={setStyle}
-      />
+      <BaseMapChoice value={style} onChange={setStyle} />
       <FrostedCard className="gap-2 p-4">
         <View className="min-h-10 justify-center gap-2">
           {listed && !busy ? (

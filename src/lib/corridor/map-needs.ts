@@ -1,6 +1,7 @@
 import type { StyleSpecification } from "@maplibre/maplibre-gl-style-spec";
 import { z } from "zod";
 
+import { TILE_DP } from "@/constants/map";
 import type { GeoBox } from "@/types/geo";
 import type { PackArea } from "@/types/offline";
 
@@ -29,7 +30,6 @@ export interface MapNeeds {
   bounds: GeoBox;
 }
 
-const MAP_TILE_PX = 512;
 const DEEPEST_TILE_ZOOM = 22;
 const GLYPH_RANGES = 256;
 const DEFAULT_FONTS = ["Open Sans Regular", "Arial Unicode MS Regular"];
@@ -78,14 +78,14 @@ export function needsOf(style: StyleSpecification): MapNeeds | null {
     if (source.type !== "vector" && source.type !== "raster" && source.type !== "raster-dem") continue;
     const template = source.tiles?.[0];
     if (!template || !/^https?:.*\{z\}/.test(template)) return null;
-    const tilePx = source.type === "vector" ? MAP_TILE_PX : (source.tileSize ?? MAP_TILE_PX);
+    const tilePx = source.type === "vector" ? TILE_DP : (source.tileSize ?? TILE_DP);
     sources.push({
       kind: source.type,
       template,
       tms: "scheme" in source && source.scheme === "tms",
       minzoom: source.minzoom ?? 0,
       maxzoom: source.maxzoom ?? DEEPEST_TILE_ZOOM,
-      zoomShift: Math.round(Math.log2(MAP_TILE_PX / tilePx)),
+      zoomShift: Math.round(Math.log2(TILE_DP / tilePx)),
       typicalBytes: sizes?.["offroad:tileBytes"][id] ?? {},
     });
     if (source.bounds) bounds = overlapOf(bounds, source.bounds);

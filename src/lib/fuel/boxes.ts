@@ -1,3 +1,4 @@
+import { TILE_DP } from "@/constants/map";
 import { distancesAlong } from "@/lib/geo/polyline";
 import { METRES_PER_DEGREE, metresPerDegreeEast, wrapDegrees } from "@/lib/geo/sphere";
 import type { GeoBox, LatLon, Polyline } from "@/types/geo";
@@ -12,7 +13,6 @@ const MARGIN_M = 1.02 * MAX_OFF_ROUTE_M;
 const LEAST_VIEW_ZOOM = 8;
 /** Closer in than this the box stays the same size, so that a rider seldom leaves it. */
 const MOST_VIEW_ZOOM = 11;
-const TILE_DP = 512;
 
 function withMargin([west, south, east, north]: GeoBox): GeoBox {
   const marginDeg = MARGIN_M / METRES_PER_DEGREE;

@@ -1,6 +1,6 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
 
-import type { Keychain } from "./keychain";
+import type { KeyValues } from "@/services/storage/disk";
 
 /** A browser has no keychain, so this is the page's local storage. */
-export const keychain: Keychain = AsyncStorage;
+export const keychain: KeyValues = AsyncStorage;

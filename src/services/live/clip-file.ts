@@ -1,7 +1,7 @@
-import { Directory, File, Paths } from "expo-file-system";
+import { File } from "expo-file-system";
 
 import { newId } from "@/services/new-id";
-import { writeToFile } from "@/services/storage/write-file";
+import { replaceCacheFile } from "@/services/storage/cache-file";
 
 export function readClipFile(uri: string): Promise<Uint8Array> {
   return new File(uri).bytes();
@@ -9,13 +9,9 @@ export function readClipFile(uri: string): Promise<Uint8Array> {
 
 /** Holds one clip at a time, so it also clears away one that a kill left behind. Gives the URI to play. */
 export function writeClipFile(audio: Uint8Array<ArrayBuffer>, mediaType: string): string {
-  const folder = new Directory(Paths.cache, "group-clips");
-  folder.create({ idempotent: true });
-  for (const left of folder.list()) dropClipFile(left.uri);
   // iOS tells a file's format by its extension.
-  const file = new File(folder, `${newId()}.${/^audio\/(webm|ogg|wav)$/.exec(mediaType)?.[1] ?? "m4a"}`);
-  writeToFile(file, audio);
-  return file.uri;
+  const extension = /^audio\/(webm|ogg|wav)$/.exec(mediaType)?.[1] ?? "m4a";
+  return replaceCacheFile("group-clips", `${newId()}.${extension}`, audio);
 }
 
 export function dropClipFile(uri: string): void {
