@@ -179,3 +179,26 @@ test("a download goes on after a reload, and Delete frees all but what another c
   await expect.poll(() => missedNow.length, SLOWLY).toBeGreaterThan(0);
   expect(await bareShare(page, INKS.day.ground)).toBeGreaterThan(0.8);
 }, 300_000);
+
+test("a corridor whose tiles get a new address says so, and Try again replaces it", async () => {
+  const app = await openApp({ path: "/library", position: VALLEY });
+  const { page } = app;
+  await app.importFiles(gpxFile("East.gpx", { track: { name: "East", points: [VALLEY, offset(VALLEY, 0, 1000)] } }));
+  await openTrail(app, "East");
+  await button(app, "Download corridor").click();
+  await download(app);
+  await untilReady(app, 1);
+  const stored = await storedCount(page);
+
+  await page.route(/\/styles\//, async (route) => {
+    const response = await route.fetch();
+    await route.fulfill({ response, body: (await response.text()).replaceAll(/\{y\}\.\w+/g, "$&?moved") });
+  });
+  await page.goto(new URL("/offline", page.url()).href);
+  await page.getByText(/^The map has a new address/).waitFor();
+  const refetched = page.waitForRequest(/\/vector\/14\/.*\?moved$/);
+  await button(app, "Try again").click();
+  await refetched;
+  await untilReady(app, 1);
+  expect(await storedCount(page)).toBe(stored);
+});

@@ -1,5 +1,5 @@
 import { boxHolds } from "@/lib/corridor/boxes";
-import { weighArea } from "@/lib/corridor/map-needs";
+import { drawsFrom, type MapNeeds, templatesOf, weighArea } from "@/lib/corridor/map-needs";
 import { tagFor } from "@/services/map-packs/corridor-files";
 import { mapPacks } from "@/services/map-packs/map-packs";
 import { fetchSupply, type MapSupply, stylesAreKept } from "@/services/map-packs/map-supply";
@@ -26,9 +26,20 @@ const diskFull = (): never => {
   throw new PackError("diskFull");
 };
 
+/** Notes where the tiles come from. Packs of an earlier address count as finished but never draw, so they go first. */
+async function addressedTo(needs: MapNeeds, corridor: Corridor): Promise<Corridor> {
+  const { id, tileTemplates } = corridor;
+  if (tileTemplates && drawsFrom(needs, tileTemplates)) return corridor;
+  if (tileTemplates) await mapPacks.remove(id);
+  const fresh = { tileTemplates: templatesOf(needs), progress: 0, sizeBytes: 0 };
+  await saveCorridor(id, fresh).catch(diskFull);
+  return { ...corridor, ...fresh };
+}
+
 /** Fills each pack in turn. It always starts from the first, so that "ready" rests on what is stored now. */
-export async function fillCorridor(corridor: Corridor, signal: AbortSignal): Promise<void> {
-  const { url, ownServer, needs } = await supplyFor(corridor, signal);
+export async function fillCorridor(queued: Corridor, signal: AbortSignal): Promise<void> {
+  const { url, ownServer, needs } = await supplyFor(queued, signal);
+  const corridor = await addressedTo(needs, queued);
   // MapLibre plans a pack from any copy of the style that it holds, however old. A new address has none.
   const styleUrl = ownServer ? `${url}?corridor=${corridor.id}` : url;
   const weights = corridor.areas.map((area) => (area ? weighArea(area, needs.sources) : { tiles: 0, bytes: 0 }));

@@ -16,7 +16,7 @@ export interface PackArea {
 export const CORRIDOR_GAPS = ["outside", "holes", "night"] as const;
 export type CorridorGap = (typeof CORRIDOR_GAPS)[number];
 
-export type PackFault = "stalled" | "diskFull" | "moved" | "unstorable" | "broken";
+export type PackFault = "stalled" | "diskFull" | "moved" | "readdressed" | "unstorable" | "broken";
 
 /** What is settled when the rider presses Download. It owes nothing to the trail from then on. */
 export interface CorridorOrder {
@@ -31,6 +31,8 @@ export interface CorridorOrder {
   dataBounds: GeoBox;
   estimateBytes: number;
   gap: CorridorGap | null;
+  /** The addresses that its tiles are stored under. Absent until its download starts. */
+  tileTemplates?: string[];
 }
 
 export interface Corridor extends CorridorOrder {

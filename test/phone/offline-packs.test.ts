@@ -171,6 +171,17 @@ test("a server that changes its region in mid-download leaves it failed", async 
   expect(app.list()).toMatchObject([{ state: "failed", fault: "moved" }]);
 });
 
+test("tiles that get a new address in mid-download are all fetched from it, also when the file is lost", async () => {
+  await inMidDownload();
+  for (const uri of corridorFiles()) phone.device.files.delete(uri);
+  server.publicUrl = "https://new.example";
+  const app = await restart();
+  await pass(30);
+  expect(holdsTile(START)).toBe(true);
+  expect([...storage().resources.keys()].filter((url) => url.includes("maps.example/tiles"))).toEqual([]);
+  expect(app.list()).toMatchObject([{ sizeBytes: storedBytes() }]);
+});
+
 test("a full disk is named, and Delete still works", async () => {
   const app = await inMidDownload();
   phone.device.diskFull = true;

@@ -57,6 +57,55 @@ test("the estimate comes first, cellular holds it, and the corridor outlives its
   expect(sources["base-vector"].bounds).toBeUndefined();
 });
 
+const NEW_ADDRESS = "https://new.example";
+
+async function reopen(address?: string) {
+  phone.killApp();
+  connectServer(address);
+  const app = await openApp("/offline");
+  await pass(app, 1);
+  return app;
+}
+
+function expectReaddressed({ screen }: App) {
+  expect(screen.queryByText("Ready")).toBeNull();
+  expect(screen.getByText(/^The map has a new address/)).toBeTruthy();
+}
+
+test("tiles at a new address end Ready, offline too, until the address comes back or a retry replaces them", async () => {
+  await download(await openSheet());
+  const [oldAddress, size] = [server.publicUrl, storedBytes()];
+  server.publicUrl = NEW_ADDRESS;
+  expectReaddressed(await reopen());
+  server.up = false;
+  expectReaddressed(await reopen());
+
+  Object.assign(server, { up: true, publicUrl: oldAddress });
+  expect((await reopen()).screen.getByText("Ready")).toBeTruthy();
+
+  server.publicUrl = NEW_ADDRESS;
+  const app = await reopen();
+  await app.press("Try again");
+  await pass(app, 20);
+  expect(app.screen.getByText("Ready")).toBeTruthy();
+  expect([holdsTile(START), holdsTile(END), storedBytes()]).toEqual([true, true, size]);
+});
+
+test("a corridor is Ready with no server to ask, but not in a build for another server", async () => {
+  await download(await openSheet());
+  server.up = false;
+  expect((await reopen()).screen.getByText("Ready")).toBeTruthy();
+  expectReaddressed(await reopen(NEW_ADDRESS));
+});
+
+test("a corridor ordered after the address has changed under the open app is Ready", async () => {
+  const app = await openSheet();
+  server.publicUrl = NEW_ADDRESS;
+  await download(app);
+  expect(app.screen.getByText("Ready")).toBeTruthy();
+  expect(holdsTile(END)).toBe(true);
+});
+
 test("over 1 GB it asks first, and Delete asks too", async () => {
   server.tileBytes = 30e6;
   const app = await openSheet();

@@ -10,6 +10,8 @@ const GLYPH_BYTES = 4000;
 
 export const newServer = () => ({
   up: true,
+  /** The address that styles give for tiles and fonts. */
+  publicUrl: ORIGIN,
   bounds: [-7, 30, -4, 33],
   imagery: true,
   tileBytes: 50_000,
@@ -20,7 +22,7 @@ export const server = newServer();
 
 function answer(url: string) {
   if (!server.up || phone.device.network === "NONE") return null;
-  const path = url.replace(ORIGIN, "").split("?")[0];
+  const path = url.replace(/^https:..[^/]+/, "").split("?")[0];
   const found = (bytes: number, json?: object) => ({ status: 200, bytes, json });
   if (server.lacks(url)) return { status: 404, bytes: 0 };
   if (path.startsWith("/tiles")) return found(server.tileBytes);
@@ -34,12 +36,12 @@ function answer(url: string) {
   const sizes = Object.fromEntries(Array.from({ length: 17 }, (_, z) => [z, server.tileBytes]));
   const tileBytes = { vector: sizes, terrain: sizes, satellite: sizes };
   const metadata = { "offroad:tileBytes": tileBytes, "offroad:fonts": 256 * GLYPH_BYTES };
-  return found(0, { ...styleLike(satellite ? "satellite" : "topo", server.bounds), metadata });
+  return found(0, { ...styleLike(satellite ? "satellite" : "topo", server.bounds, server.publicUrl), metadata });
 }
 
 /** Puts the server behind axios and MapLibre, for the process that is about to start. */
-export function connectServer() {
-  process.env.EXPO_PUBLIC_SERVER_URL = ORIGIN;
+export function connectServer(address = ORIGIN) {
+  process.env.EXPO_PUBLIC_SERVER_URL = address;
   phone.device.mapStorage.host = answer;
   Object.defineProperty(jest.requireActual("expo-file-system").Paths, "availableDiskSpace", {
     get: () => (phone.device.diskFull ? 0 : server.freeBytes),
@@ -54,7 +56,9 @@ export function connectServer() {
 }
 
 export const holdsTile = ({ lat, lon }: LatLon, source = "vector", z = 14) =>
-  phone.device.mapStorage.resources.has(addressOf(`${ORIGIN}/tiles/${source}/{z}/{x}/{y}`, tileOf(lat, lon, z)));
+  phone.device.mapStorage.resources.has(
+    addressOf(`${server.publicUrl}/tiles/${source}/{z}/{x}/{y}`, tileOf(lat, lon, z)),
+  );
 
 export const storedBytes = () =>
   [...phone.device.mapStorage.resources.values()].reduce((sum, { bytes }) => sum + bytes, 0);

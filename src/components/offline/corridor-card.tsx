@@ -10,6 +10,7 @@ import { Note } from "@/components/ui/note";
 import { RoundButton } from "@/components/ui/round-button";
 import { ThinProgress } from "@/components/ui/thin-progress";
 import { attempt } from "@/hooks/attempt";
+import { useCheckedCorridor } from "@/hooks/queries/use-checked-corridor";
 import { usePalette } from "@/hooks/use-palette";
 import { useUnits } from "@/hooks/use-units";
 import { confirm } from "@/store/dialog-store";
@@ -32,7 +33,7 @@ const ICONS = {
 export function CorridorCard({ corridor }: { corridor: Corridor }): ReactElement {
   const { t } = useTranslation();
   const palette = usePalette();
-  const { id, name, state, fault, gap, progress, sizeBytes, estimateBytes } = corridor;
+  const { id, name, state, fault, gap, progress, sizeBytes, estimateBytes } = useCheckedCorridor(corridor);
   const hold = useOfflineStore(downloadHold);
   const finished = state === "ready" || state === "partial";
   const status = !finished && state !== "failed" && hold ? hold : state;

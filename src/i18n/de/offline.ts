@@ -48,6 +48,8 @@ export const offline = {
     stalled: "Der Server antwortet nicht mehr. Was geladen ist, bleibt erhalten.",
     diskFull: "Der Speicher ist voll. Schaffe Platz und versuche es erneut.",
     moved: "Der Server hat diese Karte nicht mehr.",
+    readdressed:
+      "Die Karte hat eine neue Adresse, daher wird diese Kopie nicht mehr angezeigt. Versuche es erneut, um sie neu zu laden.",
     unstorable: "Dieser Kartenstil lässt sich nicht speichern.",
     broken: "Im Kartenspeicher gab es ein Problem.",
   },

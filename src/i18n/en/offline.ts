@@ -47,6 +47,7 @@ export const offline = {
     stalled: "The server stopped answering. What has arrived is kept.",
     diskFull: "The storage is full. Free some space and try again.",
     moved: "The server no longer has this map.",
+    readdressed: "The map has a new address, so this copy no longer draws. Try again to download it afresh.",
     unstorable: "This map style can't be stored.",
     broken: "The map storage had a problem.",
   },

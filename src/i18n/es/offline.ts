@@ -47,6 +47,8 @@ export const offline = {
     stalled: "El servidor dejó de responder. Lo ya descargado se conserva.",
     diskFull: "El almacenamiento está lleno. Libera espacio y reintenta.",
     moved: "El servidor ya no tiene este mapa.",
+    readdressed:
+      "El mapa tiene una dirección nueva y esta copia ya no se muestra. Reintenta para descargarlo de nuevo.",
     unstorable: "Este estilo de mapa no se puede guardar.",
     broken: "Hubo un problema con el almacenamiento de mapas.",
   },

@@ -49,6 +49,8 @@ export const offline = {
     stalled: "Le serveur ne répond plus. Ce qui a été reçu est conservé.",
     diskFull: "Le stockage est plein. Libérez de la place et réessayez.",
     moved: "Le serveur n'a plus cette carte.",
+    readdressed:
+      "La carte a une nouvelle adresse et cette copie ne s'affiche plus. Réessayez pour la télécharger à nouveau.",
     unstorable: "Ce style de carte ne peut pas être enregistré.",
     broken: "Le stockage des cartes a rencontré un problème.",
   },

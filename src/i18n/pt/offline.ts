@@ -47,6 +47,7 @@ export const offline = {
     stalled: "O servidor parou de responder. O que já chegou foi mantido.",
     diskFull: "O armazenamento está cheio. Libere espaço e tente de novo.",
     moved: "O servidor não tem mais este mapa.",
+    readdressed: "O mapa tem um novo endereço e esta cópia não aparece mais. Tente de novo para baixá-lo outra vez.",
     unstorable: "Este estilo de mapa não pode ser salvo.",
     broken: "Houve um problema no armazenamento de mapas.",
   },

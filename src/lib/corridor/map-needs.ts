@@ -96,6 +96,13 @@ export function needsOf(style: StyleSpecification): MapNeeds | null {
   return { sources, sharedUrls: [...glyphs, ...spriteUrls(style)], sharedBytes, bounds };
 }
 
+export const templatesOf = ({ sources }: MapNeeds): string[] => sources.map(({ template }) => template);
+
+/** Tiles are stored by address. One match will do, as a rebuilt region may gain or lose its terrain. */
+export function drawsFrom(needs: MapNeeds, storedTemplates: string[]): boolean {
+  return templatesOf(needs).some((template) => storedTemplates.includes(template));
+}
+
 /** The zooms of a source's tiles that MapLibre takes for an area. */
 export function tileZooms({ minzoom, maxzoom, zoomShift }: TileSource, { minZoom, maxZoom }: PackArea): number[] {
   const [first, last] = [Math.max(minzoom, minZoom + zoomShift), Math.min(maxzoom, maxZoom + zoomShift)];

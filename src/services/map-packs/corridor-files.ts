@@ -22,6 +22,7 @@ const orderSchema = z.object({
   dataBounds: boxSchema,
   estimateBytes: z.number(),
   gap: z.enum(CORRIDOR_GAPS).nullable(),
+  tileTemplates: z.array(z.string()).optional(),
 });
 const tagSchema = z.object({
   version: z.literal(1),

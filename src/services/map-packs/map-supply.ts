@@ -1,4 +1,4 @@
-import { type MapNeeds, needsOf } from "@/lib/corridor/map-needs";
+import { type MapNeeds, needsOf, templatesOf } from "@/lib/corridor/map-needs";
 import { SERVER_URL } from "@/services/backend/address";
 import { BackendError } from "@/services/backend/backend-error";
 import { keptMapStyle, loadMapStyle, styleUrl } from "@/services/backend/map-style.service";
@@ -27,7 +27,7 @@ export async function fetchSupply(style: BaseMap): Promise<MapSupply> {
   ]);
   const needs = day && needsOf(day);
   if (!needs) throw new PackError("unstorable");
-  const templates = needs.sources.map(({ template }) => template);
+  const templates = templatesOf(needs);
   const servesNight = !night || !!needsOf(night)?.sources.every(({ template }) => templates.includes(template));
   // A style's bounds can't cross the antimeridian, and a region's can.
   return { url, ownServer, needs: { ...needs, bounds: region?.bounds ?? needs.bounds }, servesNight };
