@@ -39,7 +39,7 @@ test("Acceptance check 9: Group sign-in", async () => {
   await sees(app, "Code copied");
   expect(await app.page.evaluate(() => navigator.clipboard.readText())).toBe(code);
 
-  await app.page.reload();
+  await app.reloadAt("/group");
   expect(await shownCode(app)).toBe(code);
 });
 
@@ -98,7 +98,7 @@ test("a new phone recovers the name and the group, and a sign-out with no signal
   await fresh.page.context().setOffline(false);
   await expect.poll(tokenStatus, soon).toBe(401);
 
-  await old.page.reload();
+  await old.reloadAt("/group");
   expect(await shownCode(old)).toBe(code);
 });
 

@@ -19,7 +19,7 @@ async function trailPixels(page: Page) {
 }
 
 test("Acceptance check 1: Multi-file import", async () => {
-  const { page, pickFiles, openTab } = await openApp({ path: "/library" });
+  const { page, pickFiles, openTab, reloadAt } = await openApp({ path: "/library" });
   await pickFiles(ridge, valley);
   await page.getByText("1 track · 2 points").nth(1).waitFor();
   await page.getByRole("button", { name: "Import 2 files" }).click();
@@ -46,7 +46,7 @@ test("Acceptance check 1: Multi-file import", async () => {
     await openTab("Library");
   }
 
-  await page.reload();
+  await reloadAt("/library");
   for (const name of [/^Ridge/, /^Valley/]) await page.getByRole("button", { name }).waitFor();
 });
 

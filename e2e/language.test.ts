@@ -5,7 +5,7 @@ import { sos } from "@/i18n/fr/sos";
 import { openApp } from "./support/open-app";
 
 test("Acceptance check 12: Language", async () => {
-  const { page, openTab } = await openApp();
+  const { page, openTab, reloadAt } = await openApp();
   const press = (name) => page.getByRole("button", { name, exact: true }).last().click();
   const labelsOn = async (tabs, drawerScreens, back) => {
     const labels = new Set();
@@ -47,7 +47,7 @@ test("Acceptance check 12: Language", async () => {
   );
   expect([...french].filter((label) => english.has(label) && !sameInBoth.test(label))).toEqual([]);
 
-  await page.reload();
+  await reloadAt("/settings");
   await page.getByText("Mode nuit").waitFor();
 });
 

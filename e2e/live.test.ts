@@ -58,7 +58,7 @@ test("a parked browser goes on sending its position, after a reload too", async 
       if (type === "pos") sentAt.push(at);
     }),
   );
-  await ana.page.reload();
+  await ana.reloadAt("/group");
   await expect.poll(() => sentAt.length, { timeout: 60_000 }).toBeGreaterThanOrEqual(3);
   expect(sentAt[2] - sentAt[0]).toBeGreaterThan(8000);
 });

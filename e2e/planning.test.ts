@@ -59,7 +59,7 @@ test("Acceptance check 7: Fuel warning", async () => {
 });
 
 test("a place is found, routed to by each profile, saved and followed", async () => {
-  const { page, openTab } = await openApp({ position: VALLEY });
+  const { page, openTab, reloadAt } = await openApp({ position: VALLEY });
   await button(page, "Search for a place").click();
   await page.getByRole("textbox", { name: "Place name" }).fill("draarazar");
   await button(page, /^Draarazar, Town or village/).click();
@@ -70,8 +70,8 @@ test("a place is found, routed to by each profile, saved and followed", async ()
   await button(page, "Saved").waitFor();
 
   // The first start reads the route's own file, and the second the index.
-  for (let start = 0; start < 2; start++) {
-    await page.reload();
+  for (const path of ["/", "/library"]) {
+    await reloadAt(path);
     await openTab("Library");
   }
   await page.getByRole("radio", { name: /^Routes/ }).click();

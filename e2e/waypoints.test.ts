@@ -15,7 +15,7 @@ const piste = gpxFile("piste.gpx", {
 const camps = gpxFile("camps.gpx", { waypoints: [{ ...START, name: "Palms", type: "Camp" }] });
 
 test("a waypoint is edited, heard and kept", async () => {
-  const { page, importFiles, spoken } = await openApp({ path: "/library" });
+  const { page, importFiles, reloadAt, spoken } = await openApp({ path: "/library" });
   const field = (name: string) => page.getByRole("textbox", { name });
   await importFiles(camps);
   await page.getByRole("button", { name: /^Palms/ }).click();
@@ -43,7 +43,7 @@ test("a waypoint is edited, heard and kept", async () => {
   await page.getByRole("button", { name: "Save" }).click();
   expect(await page.getByRole("button", { name: /^Village/ }).innerText()).toMatch(/30\skm\/h[^]*400\sm/);
 
-  await page.reload();
+  await reloadAt("/library");
   await page.getByRole("radio", { name: "Waypoints" }).click();
   await page.getByRole("button", { name: /^Village/ }).click();
   expect(await field("Description").inputValue()).toBe("Children <b>play</b> here");

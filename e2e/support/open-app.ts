@@ -18,6 +18,8 @@ export interface App {
   page: Page;
   gps: Gps;
   openTab(name: string): Promise<void>;
+  /** Reloads once the address is this path: after going back, it trails the screen. */
+  reloadAt(path: string): Promise<void>;
   /** Picks the files in the Library and stops at the preview. */
   pickFiles(...files: TestFile[]): Promise<void>;
   /** Picks the files and confirms. Ends in the Library. */
@@ -67,6 +69,10 @@ export async function openApp({ path = "/", position, night = false }: AppOption
     page,
     gps,
     openTab: (name) => page.getByRole("tab", { name }).click(),
+    async reloadAt(path) {
+      await page.waitForURL(({ pathname }) => pathname === path);
+      await page.reload();
+    },
     async pickFiles(...files) {
       await app.openTab("Library");
       const [chooser] = await Promise.all([
