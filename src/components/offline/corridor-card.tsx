@@ -13,6 +13,7 @@ import { attempt } from "@/hooks/attempt";
 import { useCheckedCorridor } from "@/hooks/queries/use-checked-corridor";
 import { usePalette } from "@/hooks/use-palette";
 import { useUnits } from "@/hooks/use-units";
+import { isFinished } from "@/lib/corridor/corridor-state";
 import { confirm } from "@/store/dialog-store";
 import { downloadHold, useOfflineStore } from "@/store/offline-store";
 import { deleteCorridor, retryCorridor } from "@/tasks/offline-downloads";
@@ -35,7 +36,7 @@ export function CorridorCard({ corridor }: { corridor: Corridor }): ReactElement
   const palette = usePalette();
   const { id, name, state, fault, gap, progress, sizeBytes, estimateBytes } = useCheckedCorridor(corridor);
   const hold = useOfflineStore(downloadHold);
-  const finished = state === "ready" || state === "partial";
+  const finished = isFinished(state);
   const status = !finished && state !== "failed" && hold ? hold : state;
   const width = writeWidth(corridor.widthKm, useUnits());
 

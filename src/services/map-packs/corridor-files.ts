@@ -1,5 +1,6 @@
 import { z } from "zod";
 
+import { isFinished } from "@/lib/corridor/corridor-state";
 import { sealJson, unsealJson } from "@/lib/library/sealed-file";
 import { appDisk } from "@/services/storage/app-disk";
 import { DRAFT_SUFFIX, readWhole, writeWhole } from "@/services/storage/whole-file";
@@ -84,7 +85,7 @@ export async function readCorridors(): Promise<Corridor[]> {
   const corridors = filed.map((corridor) => {
     const packCount = packed.get(corridor.id)?.length ?? 0;
     packed.delete(corridor.id);
-    const finished = corridor.state === "ready" || corridor.state === "partial";
+    const finished = isFinished(corridor.state);
     if (finished && packCount < corridor.areas.filter(Boolean).length) return queuedCorridor(corridor, corridor.areas);
     return corridor.state === "downloading" ? { ...corridor, state: "queued" as const } : corridor;
   });
